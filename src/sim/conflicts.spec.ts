@@ -1,0 +1,40 @@
+import { expect, it } from 'vitest';
+import { inverseRatio, proposeChange, withChange } from './conflicts';
+import { NEW_CASE } from './fields';
+
+const from = (changes) => withChange(NEW_CASE, changes);
+
+it.each([
+  [{ mode: 'PC_CMV', setRate: 30 }, { inspTimeS: 2 }],
+  [{ tidalVolumeMl: 1000, peakFlowLpm: 20 }, { flowPattern: 'decelerating' }],
+  [{ mode: 'VC_SIMV', tidalVolumeMl: 1000, peakFlowLpm: 20 }, { setRate: 20 }],
+])('refuses a Ti that fills the breath', (settings, change) => {
+  expect(proposeChange(from(settings), change).refusal).toContain('Inspiratory time too long for this rate');
+});
+
+it('says how to reach a refused mode, and that way works', () => {
+  const inPsv = from({ mode: 'PSV', setRate: 30, inspTimeS: 2.5 });
+  const { refusal } = proposeChange(inPsv, { mode: 'PC_CMV' });
+  expect(refusal).toMatch(/2\.5 s.*30\/min.*Lower the rate to 23\/min or less in VC-CMV, then choose PC-CMV/);
+  const steps = [{ mode: 'VC_CMV' }, { setRate: 23 }, { mode: 'PC_CMV' }];
+  expect(steps.reduce((settings, step) => proposeChange(settings, step).settings, inPsv).mode).toBe('PC_CMV');
+});
+
+it('refuses PEEP at the high pressure limit, from either side', () => {
+  expect(proposeChange(from({ highPressureCmH2O: 20 }), { peepCmH2O: 20 }).refusal).toContain('must stay below');
+  expect(proposeChange(from({ peepCmH2O: 20 }), { highPressureCmH2O: 20 }).refusal).toContain('must stay below');
+});
+
+it('warns of an inverse ratio only above 1:1, and only with a set rate', () => {
+  expect(inverseRatio(from({ mode: 'PC_CMV', inspTimeS: 2 }))).toBeNull();
+  expect(inverseRatio(from({ mode: 'PC_CMV', inspTimeS: 3 }))).toBe(3);
+  expect(inverseRatio(from({ tidalVolumeMl: 1000, peakFlowLpm: 20 }))).toBeCloseTo(3, 9);
+  expect(inverseRatio(from({ mode: 'CPAP', tidalVolumeMl: 1000, peakFlowLpm: 20 }))).toBeNull();
+});
+
+it('moves a default low-Vte limit with VT and mode, and leaves an edited one', () => {
+  expect(from({ tidalVolumeMl: 400 }).lowVteMl).toBe(200);
+  expect(from({ mode: 'PSV' }).lowVteMl).toBe(150);
+  expect(withChange(from({ mode: 'PSV' }), { mode: 'VC_SIMV' }).lowVteMl).toBe(250);
+  expect(withChange(from({ lowVteMl: 300 }), { tidalVolumeMl: 400 }).lowVteMl).toBe(300);
+});

@@ -1,0 +1,158 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { findConflict } from './conflicts';
+import { FIELD_KEYS, FIELDS, isChoiceKey } from './fields';
+import { Simulation } from './simulation';
+import { start } from './testing/run';
+
+const OPTIONS = { seed: 20270105, numRuns: 250 };
+
+function valueOf(key) {
+  if (isChoiceKey(key)) return fc.constantFrom(...FIELDS[key].choices.map(({ value }) => value));
+  const { min, max, decimals } = FIELDS[key];
+  const scale = 10 ** decimals;
+  const anywhere = fc.noBias(fc.integer({ min: Math.round(min * scale), max: Math.round(max * scale) }));
+  return fc.oneof({ weight: 3, arbitrary: anywhere.map((n) => n / scale) }, fc.constantFrom(min, max));
+}
+
+const settingsWith = (fixed = {}) =>
+  fc
+    .record(Object.fromEntries(FIELD_KEYS.map((key) => [key, valueOf(key)])))
+    .map((settings) => ({ ...settings, ...fixed }))
+    .filter((settings) => findConflict(settings) === null);
+
+/** Waits, each followed by a hold or by a change to one of the keys. */
+const scriptOf = (keys) =>
+  fc.array(
+    fc.record({
+      waitS: fc.noBias(fc.integer({ min: 0, max: 600 })).map((steps) => steps / 100),
+      action: fc.oneof(fc.constantFrom('inspiratory', 'expiratory'), {
+        weight: 3,
+        arbitrary: fc.constantFrom(...keys).chain((key) => valueOf(key).map((value) => ({ [key]: value }))),
+      }),
+    }),
+    { minLength: 4, maxLength: 14 },
+  );
+
+function play(settings, script, afterStep = () => undefined) {
+  const session = start(settings);
+  for (const { waitS, action } of [...script, { waitS: 20, action: {} }]) {
+    for (let steps = Math.round(waitS * 100); steps > 0; steps--) {
+      session.step();
+      afterStep(session.sim);
+    }
+    if (typeof action === 'string') session.sim.toggleHold(action);
+    else session.sim.change(action);
+  }
+  return session;
+}
+
+const check = (settings, keys, predicate) => fc.assert(fc.property(settings, scriptOf(keys), predicate), OPTIONS);
+const except = (...keys) => FIELD_KEYS.filter((key) => !keys.includes(key));
+
+it('keeps every sample and reading finite', () => {
+  check(settingsWith(), [...FIELD_KEYS, 'mode', 'mode'], (settings, script) => {
+    const { samples, breaths, sim } = play(settings, script);
+    const readings = [sim.readings, ...breaths.map((breath) => breath.readings)];
+    const values = [...samples, ...readings].flatMap(Object.values);
+    expect(values.filter((value) => value !== null && !Number.isFinite(value))).toEqual([]);
+  });
+});
+
+it('conserves gas: what the flow trace takes in is exhaled or still held', () => {
+  check(settingsWith(), FIELD_KEYS, (settings, script) => {
+    const { samples, breaths } = play(settings, script);
+    breaths.slice(1).forEach((next, index) => {
+      const breath = breaths[index];
+      if (next.readings.rrTotal === 0) return; // Apnoea dropped this breath from the readings.
+      // The flow at the two ends of a step brackets the volume moved, up to the curve between them.
+      let [leastInMl, mostInMl] = [-1, 1];
+      for (let at = breath.index; at < next.index; at++) {
+        const [a, b] = [samples[at], samples[at + 1]];
+        const ends = [a.flow, b.flow].map((flow) => (Math.max(0, flow) * (b.timeS - a.timeS)) / 0.06);
+        leastInMl += Math.min(...ends);
+        mostInMl += Math.max(...ends);
+      }
+      const outAndHeldMl = next.readings.vteMl + next.volume - breath.volume;
+      expect(outAndHeldMl).toBeGreaterThanOrEqual(leastInMl);
+      expect(outAndHeldMl).toBeLessThanOrEqual(mostInMl);
+    });
+  });
+});
+
+it('conserves gas exactly in volume control: VT in equals Vte plus the change in trapped gas', () => {
+  const passive = { mode: 'VC_CMV', muscleAmplitudeCmH2O: 0 };
+  check(settingsWith(passive), except(...Object.keys(passive), 'tidalVolumeMl'), (settings, script) => {
+    const { breaths, events } = play(settings, script);
+    const firstCutS = events.find(({ field }) => field === 'highPressure')?.tS ?? Infinity;
+    breaths.slice(1).forEach((next, index) => {
+      if (next.timeS >= firstCutS) return;
+      expect(next.readings.vteMl + next.volume - breaths[index].volume).toBeCloseTo(settings.tidalVolumeMl, 5);
+    });
+  });
+});
+
+it('never sticks in a phase', () => {
+  // Expiration: the slowest rate, plus the part of a SIMV period that an early trigger leaves unused.
+  const longestS = { inspiration: 4, inspiratoryHold: 0.5, expiratoryHold: 0.5, expiration: 15 * 1.6 };
+  check(settingsWith(), [...FIELD_KEYS, 'mode', 'mode'], (settings, script) => {
+    let [phase, sinceS, samplesSeen] = ['', 0, 0];
+    play(settings, script, (sim) => {
+      const mayRest = sim.phase === 'expiration' && ['PSV', 'CPAP'].includes(sim.settings.mode);
+      // An expiration shorter than a step leaves the phase the same, but adds samples.
+      const cycledInStep = sim.samples.end - samplesSeen >= 4;
+      samplesSeen = sim.samples.end;
+      if (sim.phase !== phase || mayRest || cycledInStep) [phase, sinceS] = [sim.phase, sim.timeS];
+      if (sim.timeS - sinceS > longestS[phase] + 0.011) expect.fail(`${phase} stuck since ${sinceS} s`);
+    });
+  });
+});
+
+it('lets no effort trigger more than twice', () => {
+  check(settingsWith(), except('patientRate'), (settings, script) => {
+    const efforts = play(settings, script)
+      .breaths.filter(({ triggered }) => triggered)
+      .map(({ timeS }) => Math.floor((timeS * settings.patientRate) / 60));
+    expect(efforts.filter((effort, index) => effort === efforts[index + 2])).toEqual([]);
+  });
+});
+
+it('gives each SIMV period one mandatory breath, and misses it only behind a long inspiration', () => {
+  check(settingsWith({ mode: 'VC_SIMV' }), except('mode', 'setRate', 'peakFlowLpm'), (settings, script) => {
+    const periodS = 60 / settings.setRate;
+    const timeline = [];
+    let heldS = 0;
+    const { breaths } = play(settings, script, (sim) => {
+      if (sim.phase.endsWith('Hold')) heldS += 0.01;
+      timeline.push({ heldS, clockS: sim.timeS - heldS, phase: sim.phase });
+    });
+    const periodOf = ({ timeS }) => {
+      const heldBeforeS = timeline[Math.max(0, Math.ceil(timeS * 100 - 1e-6) - 1)].heldS;
+      return Math.floor((timeS - heldBeforeS) / periodS + 0.6 + 1e-7);
+    };
+    const isMandatory = ({ flow }) => Math.abs(flow - settings.peakFlowLpm) < 1e-9;
+    const served = breaths.filter(isMandatory).map(periodOf);
+    expect(new Set(served).size).toBe(served.length);
+
+    for (let period = 0; period < Math.floor(timeline.at(-1).clockS / periodS); period++) {
+      if (served.includes(period)) continue;
+      // Timed breaths fall due at whole periods; one is lost only if it could not start before its period closed.
+      const blocked = timeline.filter(
+        ({ clockS }) => clockS >= period * periodS && clockS < (period + 0.4) * periodS - 0.22,
+      );
+      expect(blocked.map(({ phase }) => phase)).not.toContain('expiration');
+    }
+  });
+});
+
+it('gives the same result however the steps are batched', () => {
+  fc.assert(
+    fc.property(settingsWith(), fc.constantFrom(1, 2, 25), (settings, batch) => {
+      const [whole, batched] = [new Simulation(settings), new Simulation(settings)];
+      whole.advance(3000);
+      for (let done = 0; done < 3000; done += batch) batched.advance(batch);
+      expect(batched.readings).toEqual(whole.readings);
+    }),
+    { ...OPTIONS, numRuns: 50 },
+  );
+});

@@ -1,0 +1,28 @@
+import type { AlarmId } from './alarms';
+import type { HoldKind, HoldResult } from './hold';
+import type { FieldKey, Settings } from './settings';
+
+/** One line of a session's log. Values are raw, in the model's units, so the screen can word them later. */
+export type SessionEvent = { readonly tS: number; readonly from: string; readonly to: string } & (
+  | { readonly kind: 'setting'; readonly field: FieldKey }
+  | { readonly kind: 'alarm'; readonly field: AlarmId }
+  | { readonly kind: 'hold'; readonly field: HoldKind }
+);
+
+export function settingEvent(tS: number, field: FieldKey, before: Settings, after: Settings): SessionEvent {
+  return { tS, kind: 'setting', field, from: String(before[field]), to: String(after[field]) };
+}
+
+export function alarmEvent(tS: number, field: AlarmId): SessionEvent {
+  return { tS, kind: 'alarm', field, from: 'off', to: 'on' };
+}
+
+/** A hold goes from its baseline to the pressure that it read; both are empty when effort spoiled it. */
+export function holdEvent(tS: number, field: HoldKind, result: HoldResult): SessionEvent {
+  if (result === 'patientEffort') return { tS, kind: 'hold', field, from: '', to: '' };
+  return { tS, kind: 'hold', field, from: String(result.baselineCmH2O), to: String(result.pressureCmH2O) };
+}
+
+export function holdResultOf({ from, to }: SessionEvent): HoldResult {
+  return to === '' ? 'patientEffort' : { baselineCmH2O: Number(from), pressureCmH2O: Number(to) };
+}
