@@ -1,4 +1,4 @@
-import { formatSetting, roundTo } from './field-text';
+import { modeLabel, roundTo } from './field-text';
 import { FIELDS, isUsedInMode } from './fields';
 import { mandatoryInspTimeS, SCHEDULES } from './modes';
 import type { Settings } from './settings';
@@ -54,6 +54,6 @@ function wayToReachMode(current: Settings, refused: Settings): string {
   const highestRate = Math.ceil(60 / (mandatoryInspTimeS(refused) + SAME_INSTANT_S)) - 1;
   const hosts = [current.mode, ...FIELDS.mode.choices.map(({ value }) => value)];
   const host = hosts.find((mode) => isUsedInMode('setRate', mode) && findConflict({ ...current, mode }) === null);
-  const where = host === undefined || host === current.mode ? '' : ` in ${formatSetting('mode', host, 'mL')}`;
-  return `Lower the rate to ${highestRate}/min or less${where}, then choose ${formatSetting('mode', refused.mode, 'mL')}.`;
+  const where = host === undefined || host === current.mode ? '' : ` in ${modeLabel(host)}`;
+  return `Lower the rate to ${highestRate}/min or less${where}, then choose ${modeLabel(refused.mode)}.`;
 }

@@ -1,5 +1,5 @@
 import { FIELDS, isChoiceKey, type Choice, type Quantity } from './fields';
-import type { FieldKey } from './settings';
+import type { FieldKey, Mode } from './settings';
 
 export type VolumeUnit = 'mL' | 'L';
 
@@ -39,6 +39,10 @@ export function formatSetting(key: FieldKey, value: number | string, volumeUnit:
   if (!isChoiceKey(key)) return formatQuantity(FIELDS[key], Number(value), volumeUnit);
   const choices: readonly Choice[] = FIELDS[key].choices;
   return choices.find((choice) => choice.value === value)?.label ?? String(value);
+}
+
+export function modeLabel(mode: Mode): string {
+  return formatSetting('mode', mode, 'mL');
 }
 
 export function rangeMessage(quantity: Quantity, volumeUnit: VolumeUnit): string {

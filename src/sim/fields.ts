@@ -153,4 +153,4 @@ export function settingsFrom(valueOf: (key: FieldKey) => unknown): Settings {
   return Object.fromEntries(FIELD_KEYS.map((key) => [key, valueOf(key)])) as unknown as Settings;
 }
 
-export const NEW_CASE: Settings = settingsFrom((key) => FIELDS[key].initial);
+export const NEW_CASE = settingsFrom((key) => FIELDS[key].initial);

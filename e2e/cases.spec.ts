@@ -1,0 +1,215 @@
+import { App } from './support/app';
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(({ app }) => app.startSignedIn());
+
+test('saving a scenario makes a case, saving a case updates it, and the newest comes first', async ({ app }) => {
+  await app.openRow('ARDS');
+  await app.saveAs('Mine');
+  await app.saveAs('Mine', 'Saved twice');
+  await app.back();
+  await app.saveNewCase('Other');
+  await expect(app.caseNames()).toHaveText(['Other', 'Mine']);
+
+  await app.openRow('Mine');
+  await app.type('PEEP', 14);
+  await app.saveAs('Mine');
+  await app.back();
+  await app.caseAction('Other', 'Duplicate');
+  await expect(app.caseNames()).toHaveText(['Other (copy)', 'Mine', 'Other']);
+  const mine = (await app.table('savedCases')).find(({ name }) => name === 'Mine');
+  expect(mine).toMatchObject({ notes: 'Saved twice', sourceScenarioId: 'ards', vent: { peepCmH2O: 14 } });
+});
+
+test('a deleted case is kept until the next start, then purged', async ({ app, page }) => {
+  await app.saveNewCase('Gone');
+  await app.caseAction('Gone', 'Delete');
+  await app.answer('Delete');
+  await expect(app.text('No saved cases yet')).toBeVisible();
+  expect(await app.table('savedCases')).toMatchObject([{ deleted: 1 }]);
+  await page.reload();
+  await expect.poll(() => app.table('savedCases')).toEqual([]);
+});
+
+test('the dialog checks its limits, and asks before dropping typed text', async ({ app, page }) => {
+  await app.openNewCase();
+  await app.button('Save').click();
+  await app.type('Name', '   ');
+  await expect(app.text('Enter a name of 1 to 60 characters')).toBeVisible();
+  await app.type('Name', 'x'.repeat(61));
+  await expect(app.text('The name has 61 characters; the limit is 60')).toBeVisible();
+  await app.field('Notes').fill('x'.repeat(501));
+  await expect(app.text('The notes have 501 characters; the limit is 500')).toBeVisible();
+  await app.settled();
+
+  for (const leave of [() => app.dialogButton('Cancel').click(), () => page.goBack(), app.androidBack]) {
+    await leave();
+    await expect(app.text('Discard what you typed?')).toBeVisible();
+    await app.answer('Cancel');
+    await expect(app.field('Name')).toHaveValue('x'.repeat(61));
+  }
+  await app.submitDialog(`  ${'🫁'.repeat(60)} `, 'x'.repeat(500));
+  expect(await app.table('savedCases')).toMatchObject([{ name: '🫁'.repeat(60) }]);
+});
+
+test('markup and any script stay text everywhere', async ({ app, page }) => {
+  const name = '<img src=x onerror=alert(1)><b>喘息</b> ربو &amp;';
+  await app.saveNewCase(name, '<i>notes</i>');
+  await expect(app.text('<i>notes</i>')).toBeVisible();
+  await app.button(`Actions for ${name}`).click();
+  await expect(page.locator('ion-action-sheet')).toContainText(name);
+  await app.button('Delete').click();
+  await expect(page.getByRole('alertdialog')).toContainText(name);
+  await app.answer('Cancel');
+  await app.openRow('喘息');
+  await expect(app.heading(name)).toBeVisible();
+  await app.openSummary();
+  await expect(app.heading(name)).toBeVisible();
+  await expect(page.locator('img')).toHaveCount(0);
+});
+
+test('a full disk keeps the dialog and its text, and a double-tapped retry saves once', async ({ app, page }) => {
+  await app.openNewCase();
+  await page.evaluate(() => {
+    const { add } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.add = () => {
+      IDBObjectStore.prototype.add = add;
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await app.button('Save').click();
+  await app.field('Notes').fill('Long notes');
+  await app.type('Name', 'Precious');
+  await expect(app.text("Not saved. This device's storage is full")).toBeVisible();
+  await expect(app.field('Notes')).toHaveValue('Long notes');
+  await app.dialogButton('Save').dblclick();
+  await expect(app.dialog()).toHaveCount(0);
+  expect(await app.table('savedCases')).toMatchObject([{ name: 'Precious', notes: 'Long notes' }]);
+});
+
+test('a blocked database says so, and a retry saves once', async ({ app, page }) => {
+  await app.openNewCase();
+  await page.evaluate(() => {
+    indexedDB.open('ventilator-simulation').onsuccess = ({ target }) => {
+      const store = target.result.transaction('savedCases', 'readwrite').objectStore('savedCases');
+      const keepBusy = () => window.isReleased || (store.count().onsuccess = keepBusy);
+      keepBusy();
+    };
+  });
+  await app.button('Save').click();
+  await app.type('Name', 'Patient');
+  await expect(app.text('storage is blocked or busy')).toBeVisible();
+  await page.evaluate(() => (window.isReleased = true));
+  await app.submitDialog('Patient');
+  await app.back();
+  await expect(app.caseNames()).toHaveText(['Patient']);
+});
+
+test('a damaged record is listed apart, and a long list is all within reach', async ({ app, page }) => {
+  await app.saveNewCase('Sound');
+  const [sound] = await app.table('savedCases');
+  const older = Array.from({ length: 70 }, (_, n) => ({ ...sound, id: `id${n}`, name: `Old ${n}`, updatedAt: n }));
+  await app.table('savedCases', [...older, { ...sound, id: 'bad', name: 'Broken', vent: null, updatedAt: 100 }]);
+  await page.reload();
+  await expect(app.caseNames().nth(1)).toHaveText('Broken');
+  await expect(app.text('damaged and cannot be opened')).toHaveCount(1);
+  await app.caseAction('Broken', 'Delete');
+  await app.answer('Delete');
+  await expect(async () => {
+    await app.caseNames().last().scrollIntoViewIfNeeded();
+    await expect(app.caseNames()).toHaveCount(71, { timeout: 300 });
+  }).toPass();
+});
+
+test.describe('leaving with unsaved changes', () => {
+  const WAYS_OUT = {
+    'the back button': (app) => app.back(),
+    'browser Back': (app) => app.page.goBack(),
+    "Android's Back": (app) => app.androidBack(),
+  };
+  for (const [way, leave] of Object.entries(WAYS_OUT)) {
+    test(`${way} asks: cancel, discard or save`, async ({ app, page }) => {
+      await app.openRow('ARDS');
+      await app.type('PEEP', 14);
+      await app.openSummary();
+      await leave(app);
+      await app.expectSimulator();
+      for (let round = 0; round < 2; round++) {
+        await leave(app);
+        await app.answer('Cancel');
+        await expect(page).toHaveURL(/scenario\/ards$/);
+        await expect(app.field('PEEP')).toHaveValue('14');
+      }
+      await leave(app);
+      await app.answer('Discard');
+      await expect(app.heading('Scenarios')).toBeVisible();
+      await expect(page.locator('ion-modal')).toHaveCount(0);
+
+      await app.openRow('ARDS');
+      await expect(app.field('PEEP')).toHaveValue('12');
+      await app.type('PEEP', 16);
+      await leave(app);
+      await app.answer('Save');
+      await app.submitDialog('Higher PEEP');
+      await expect(app.heading('Scenarios')).toBeVisible();
+      expect(await app.table('savedCases')).toMatchObject([{ vent: { peepCmH2O: 16 } }]);
+    });
+  }
+
+  test('going home straight from the summary asks too', async ({ app, page }) => {
+    await app.openRow('ARDS');
+    await app.type('PEEP', 14);
+    await app.openSummary();
+    await page.evaluate(() => history.go(-2));
+    await app.answer('Cancel');
+    await expect(app.heading('Session summary')).toBeVisible();
+    await app.back();
+    await expect(app.field('PEEP')).toHaveValue('14');
+  });
+
+  test('a change that was undone does not ask', async ({ app }) => {
+    await app.openRow('ARDS');
+    await app.type('PEEP', 14);
+    await app.type('PEEP', 12);
+    await app.back();
+    await expect(app.heading('Scenarios')).toBeVisible();
+  });
+});
+
+test.describe('another account', () => {
+  test('reaches no case or log by address bar or by Back', async ({ app, page }) => {
+    await app.saveNewCase('Secret');
+    await app.openRow('Secret');
+    const caseUrl = page.url();
+    await app.type('PEEP', 19);
+    await app.openSummary();
+    const logId = page.url().split('/').at(-1);
+    await app.goto('home/settings');
+    await app.answer('Discard');
+    await app.signOut();
+    await app.signIn('b@example.com');
+
+    await page.goto(caseUrl);
+    await expect(app.text('not among your saved cases')).toBeVisible();
+    await app.goto(`simulator/new/summary/${logId}`);
+    await expect(app.text('You have no summary at this address')).toBeVisible();
+    for (let steps = 0; steps < 8 && !page.url().endsWith('.svg'); steps++) {
+      await expect(page.locator('body')).not.toContainText(/Secret|19 cmH₂O/);
+      await page.goBack();
+      await page.waitForTimeout(400);
+    }
+  });
+
+  test('takes over a tab that was left open', async ({ app, page, context }) => {
+    await app.saveNewCase('Secret');
+    await app.openRow('Secret');
+    const other = new App(await context.newPage(), app.release);
+    await other.goto();
+    await other.signOut();
+    await other.signIn('b@example.com');
+    await expect(app.heading('Scenarios')).toBeVisible();
+    await app.tab('My cases');
+    await expect(app.text('No saved cases yet')).toBeVisible();
+    await expect(page.locator('body')).not.toContainText('Secret');
+  });
+});

@@ -1,0 +1,33 @@
+.column {
+  padding-top: 4px;
+}
+
+li:first-child {
+  border-top: 0;
+}
+
+.icon-button {
+  margin-right: -12px;
+  color: var(--muted);
+  font-size: 20px;
+}
+
+.notes {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+  overflow: hidden;
+}
+
+.empty {
+  display: grid;
+  gap: 6px;
+  max-width: 19rem;
+  margin: 18vh auto 0;
+  text-align: center;
+}
+
+h2 {
+  font-size: 1.25rem;
+  font-weight: 700;
+}

@@ -1,0 +1,78 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { add, ellipsisVertical } from 'ionicons/icons';
+import { BehaviorSubject } from 'rxjs';
+import { modeLabel } from '../../sim/field-text';
+import { nameOfCopy, type DamagedCase, type SavedCase } from '../../storage/saved-case';
+import type { UserStore } from '../../storage/user-store';
+import { Dialogs, type Option } from '../shared/dialogs';
+import { MoreRows } from '../shared/more-rows';
+import { Navigation } from '../shared/navigation';
+import { UserData } from '../shared/user-data';
+import { SaveDialogOpener } from './save-dialog';
+
+/** Enough to fill a tablet; more are read as the list scrolls. */
+const PAGE_SIZE = 20;
+const DELETE = { answer: 'delete', text: 'Delete', isDestructive: true } as const;
+const ACTIONS: Option<'rename' | 'duplicate' | 'delete'>[] = [
+  { answer: 'rename', text: 'Rename' },
+  { answer: 'duplicate', text: 'Duplicate' },
+  DELETE,
+];
+
+@Component({
+  selector: 'app-cases-page',
+  imports: [IonContent, IonIcon, MoreRows],
+  templateUrl: './cases-page.html',
+  styleUrl: './cases-page.css',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class CasesPage {
+  private readonly data = inject(UserData);
+  private readonly dialogs = inject(Dialogs);
+  private readonly saveDialog = inject(SaveDialogOpener);
+  private readonly limit$ = new BehaviorSubject(PAGE_SIZE);
+  private readonly dateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
+
+  protected readonly navigation = inject(Navigation);
+  protected readonly list = this.data.watch(this.limit$, (store, limit) => store.listCases(limit));
+  protected readonly icons = { add, ellipsisVertical };
+  protected readonly modeLabel = modeLabel;
+
+  protected dateOf({ updatedAt }: SavedCase): string {
+    return this.dateFormat.format(updatedAt);
+  }
+
+  protected showMore(shownCount: number): void {
+    if (shownCount === this.limit$.value) this.limit$.next(2 * shownCount);
+  }
+
+  protected async showActions(item: SavedCase | DamagedCase): Promise<void> {
+    const store = this.data.store();
+    const action = await this.dialogs.menu(item.name, item.settings ? ACTIONS : [DELETE]);
+    if (!store) return;
+    if (action === 'delete') await this.delete(store, item);
+    if (item.settings && action === 'duplicate') await this.duplicate(store, item);
+    if (item.settings && action === 'rename') {
+      await this.saveDialog.open({
+        title: 'Rename case',
+        text: item,
+        save: (text) => store.saveCase({ ...item, ...text }),
+      });
+    }
+  }
+
+  private async duplicate(store: UserStore, item: SavedCase): Promise<void> {
+    const name = nameOfCopy(item.name);
+    await store.saveCase({ ...item, id: crypto.randomUUID(), name }).then(
+      () => this.dialogs.toast('Copy added at the top of the list.'),
+      (error: unknown) => this.dialogs.toastFailure('Not duplicated.', error),
+    );
+  }
+
+  private async delete(store: UserStore, { id, name }: SavedCase | DamagedCase): Promise<void> {
+    if (!(await this.dialogs.ask('Delete this case?', `“${name}” cannot be brought back.`, [DELETE]))) return;
+    await store.deleteCase(id).catch((error: unknown) => this.dialogs.toastFailure('Not deleted.', error));
+  }
+}

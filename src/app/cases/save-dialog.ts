@@ -1,0 +1,104 @@
+import { ChangeDetectionStrategy, Component, inject, Injectable, input, signal, type OnInit } from '@angular/core';
+import { FormControl, FormGroup, ReactiveFormsModule } from '@angular/forms';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonModalToken } from '@ionic/angular/ion-modal-token';
+import { ModalController } from '@ionic/angular/modal-controller';
+import { lengthOf, MAX_NOTES_LENGTH, nameProblem, notesProblem, type CaseText } from '../../storage/saved-case';
+import { Dialogs, FORCED } from '../shared/dialogs';
+import { InlineError } from '../shared/inline-error';
+import { problemOf, ruleValidator } from '../shared/rule-validator';
+
+const SAVED = 'saved';
+
+export interface SaveRequest {
+  readonly title: string;
+  readonly text: CaseText;
+  /** Rejects with an error that can be shown. */
+  readonly save: (text: CaseText) => Promise<void>;
+}
+
+/** Asks for a name and notes, and stays open with them until they are stored. */
+@Component({
+  selector: 'app-save-dialog',
+  imports: [InlineError, IonContent, ReactiveFormsModule],
+  templateUrl: './save-dialog.html',
+  styles: `
+    form {
+      display: grid;
+      gap: 18px;
+    }
+    .count {
+      text-align: end;
+    }
+    .bar .pill:not(.filled) {
+      padding: 0 12px;
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class SaveDialog implements OnInit {
+  readonly request = input.required<SaveRequest>();
+
+  private readonly dialogs = inject(Dialogs);
+  protected readonly host = inject(IonModalToken);
+  protected readonly form = new FormGroup({
+    name: new FormControl('', { nonNullable: true, validators: ruleValidator(nameProblem) }),
+    notes: new FormControl('', { nonNullable: true, validators: ruleValidator(notesProblem) }),
+  });
+  protected readonly wasSubmitted = signal(false);
+  protected readonly isSaving = signal(false);
+  protected readonly failure = signal<string | null>(null);
+  protected readonly problemOf = problemOf;
+  protected readonly lengthOf = lengthOf;
+  protected readonly maxNotesLength = MAX_NOTES_LENGTH;
+
+  ngOnInit(): void {
+    const { name, notes } = this.request().text;
+    this.form.reset({ name, notes });
+    this.host.canDismiss = (_, role): Promise<boolean> => this.mayClose(role);
+  }
+
+  protected async submit(): Promise<void> {
+    this.wasSubmitted.set(true);
+    if (this.form.invalid || this.isSaving()) return;
+    this.isSaving.set(true);
+    this.failure.set(null);
+    try {
+      const { name, notes } = this.form.getRawValue();
+      await this.request().save({ name: name.trim(), notes: notes.trim() });
+      await this.host.dismiss(SAVED, FORCED);
+    } catch (error) {
+      this.failure.set(`Not saved. ${(error as Error).message}`);
+      this.isSaving.set(false);
+    }
+  }
+
+  private async mayClose(role?: string): Promise<boolean> {
+    if (role === FORCED) return true;
+    if (this.isSaving()) return false;
+    const { name, notes } = this.request().text;
+    if (this.form.value.name === name && this.form.value.notes === notes) return true;
+    const options = [{ answer: 'discard', text: 'Discard', isDestructive: true } as const];
+    return (await this.dialogs.ask('Discard what you typed?', 'It has not been saved.', options)) !== null;
+  }
+}
+
+@Injectable({ providedIn: 'root' })
+export class SaveDialogOpener {
+  private readonly modals = inject(ModalController);
+  private readonly dialogs = inject(Dialogs);
+
+  /** Resolves to whether the case was saved. */
+  async open(request: SaveRequest): Promise<boolean> {
+    const modal = await this.modals.create({
+      component: SaveDialog,
+      componentProps: { request },
+      cssClass: 'dialog',
+      htmlAttributes: { 'aria-label': request.title },
+    });
+    modal.addEventListener('ionModalDidPresent', () => {
+      if (!modal.querySelector(':focus')) modal.querySelector('input')?.focus();
+    });
+    return (await this.dialogs.show(modal)) === SAVED;
+  }
+}

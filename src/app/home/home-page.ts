@@ -1,0 +1,37 @@
+import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { IonTabBar } from '@ionic/angular/ion-tab-bar';
+import { IonTabButton } from '@ionic/angular/ion-tab-button';
+import { IonTabs } from '@ionic/angular/ion-tabs';
+import { bookmarks, options, pulse } from 'ionicons/icons';
+
+@Component({
+  selector: 'app-home-page',
+  imports: [IonIcon, IonTabBar, IonTabButton, IonTabs],
+  template: `
+    <ion-tabs>
+      <ion-tab-bar slot="bottom">
+        @for (tab of tabs; track tab.path) {
+          <ion-tab-button [tab]="tab.path">
+            <ion-icon [icon]="tab.icon" aria-hidden="true" />
+            <span>{{ tab.label }}</span>
+          </ion-tab-button>
+        }
+      </ion-tab-bar>
+    </ion-tabs>
+  `,
+  styles: `
+    ion-tab-button ion-icon {
+      margin: 4px 0 2px;
+      font-size: 24px;
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class HomePage {
+  protected readonly tabs = [
+    { path: 'scenarios', label: 'Scenarios', icon: pulse },
+    { path: 'cases', label: 'My cases', icon: bookmarks },
+    { path: 'settings', label: 'Settings', icon: options },
+  ];
+}

@@ -1,0 +1,16 @@
+import type { HoldKind, HoldResult } from '../../sim/hold';
+import { formatReading } from '../../sim/readings';
+
+export const HOLD_NAMES: Readonly<Record<HoldKind, string>> = {
+  inspiratory: 'Inspiratory hold',
+  expiratory: 'Expiratory hold',
+};
+
+/** Pressures are in cmH2O. */
+export function describeHold(kind: HoldKind, result: HoldResult): string {
+  if (result === 'patientEffort') return 'No reading: patient effort';
+  const { pressureCmH2O, baselineCmH2O } = result;
+  if (kind === 'expiratory') return `Total PEEP ${formatReading('peepTotalCmH2O', pressureCmH2O)}`;
+  const driving = formatReading('drivingPressureCmH2O', pressureCmH2O - baselineCmH2O);
+  return `Pplat ${formatReading('pplatCmH2O', pressureCmH2O)}, driving ${driving}`;
+}

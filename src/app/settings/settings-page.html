@@ -1,0 +1,48 @@
+@let chosen = preferences();
+<header class="bar"><h1>Settings</h1></header>
+<ion-content>
+  <div class="column">
+    <section>
+      <h2 class="section-title">Volume unit</h2>
+      <app-choice-group
+        label="Volume unit"
+        [choices]="volumeUnits"
+        [value]="chosen.volumeUnit"
+        (chosen)="update({ volumeUnit: $event })"
+      />
+      <p class="note">Pressure is always in cmH₂O.</p>
+    </section>
+
+    <section>
+      <h2 class="section-title">Waveform sweep</h2>
+      <app-choice-group
+        label="Waveform sweep"
+        [choices]="sweeps"
+        [value]="chosen.sweepS"
+        (chosen)="update({ sweepS: $event })"
+      />
+    </section>
+
+    <section>
+      <h2 class="section-title">Ideal body weight</h2>
+      <app-choice-group label="Sex" [choices]="sexes" [value]="chosen.sex" (chosen)="update({ sex: $event })" />
+      <app-number-control
+        [quantity]="height"
+        [value]="chosen.heightCm"
+        [error]="heightError()"
+        (proposed)="update({ heightCm: $event })"
+        (mistyped)="heightError.set($event)"
+      />
+      <p class="result">
+        <output aria-label="Ideal body weight">{{ ibwKg() }} kg</output>
+        <span class="note">To use it in a case, enter it in the Patient panel.</span>
+      </p>
+    </section>
+
+    <section>
+      <h2 class="section-title">Account</h2>
+      <p class="note">Signed in as {{ account.user()?.email }}. Your cases stay on this device when you sign out.</p>
+      <button type="button" class="pill outlined" (click)="account.authenticator.signOut()">Sign out</button>
+    </section>
+  </div>
+</ion-content>

@@ -1,0 +1,49 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { HEIGHT, idealBodyWeightKg, type Sex } from '../../sim/body-weight';
+import type { VolumeUnit } from '../../sim/field-text';
+import type { Choice } from '../../sim/fields';
+import { SWEEPS_S, type Preferences } from '../../storage/records';
+import { Account } from '../shared/account';
+import { ChoiceGroup } from '../shared/choice-group';
+import { Dialogs } from '../shared/dialogs';
+import { NumberControl } from '../shared/number-control';
+import { UserData } from '../shared/user-data';
+
+@Component({
+  selector: 'app-settings-page',
+  imports: [ChoiceGroup, IonContent, NumberControl],
+  templateUrl: './settings-page.html',
+  styleUrl: './settings-page.css',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class SettingsPage {
+  private readonly data = inject(UserData);
+  private readonly dialogs = inject(Dialogs);
+
+  protected readonly account = inject(Account);
+  protected readonly preferences = this.data.preferences;
+  protected readonly height = HEIGHT;
+  protected readonly heightError = signal<string | null>(null);
+  protected readonly sweeps = SWEEPS_S.map((value) => ({ value, label: `${value} s` }));
+  protected readonly volumeUnits: Choice<VolumeUnit>[] = [
+    { value: 'mL', label: 'mL' },
+    { value: 'L', label: 'L' },
+  ];
+  protected readonly sexes: Choice<Sex>[] = [
+    { value: 'male', label: 'Male' },
+    { value: 'female', label: 'Female' },
+  ];
+  protected readonly ibwKg = computed(() => {
+    const { heightCm, sex } = this.preferences();
+    return idealBodyWeightKg(heightCm, sex).toFixed(1);
+  });
+
+  protected async update(change: Partial<Preferences>): Promise<void> {
+    this.heightError.set(null);
+    await this.data
+      .store()
+      ?.updatePreferences(change)
+      .catch((error: unknown) => this.dialogs.toastFailure('Not changed.', error));
+  }
+}

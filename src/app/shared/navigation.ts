@@ -1,0 +1,44 @@
+import { Location } from '@angular/common';
+import { inject, Injectable } from '@angular/core';
+import { Router } from '@angular/router';
+import { App } from '@capacitor/app';
+import { NavController } from '@ionic/angular/nav-controller';
+import { Platform } from '@ionic/angular/platform';
+
+/** Above Ionic's own navigation, and below its dialogs. */
+const BACK_BUTTON_PRIORITY = 1;
+
+/** Keeps the on-screen back button, browser Back and Android's Back on one history. */
+@Injectable({ providedIn: 'root' })
+export class Navigation {
+  private readonly controller = inject(NavController);
+  private readonly location = inject(Location);
+  private readonly router = inject(Router);
+
+  constructor() {
+    inject(Platform).backButton.subscribeWithPriority(BACK_BUTTON_PRIORITY, () => {
+      if (this.router.url.startsWith('/simulator/')) this.back();
+      else void App.exitApp();
+    });
+  }
+
+  open(url: string): void {
+    void this.controller.navigateForward(url, { state: { followsParent: true } });
+  }
+
+  back(): void {
+    const state = this.location.getState() as { followsParent?: true } | null;
+    if (state?.followsParent) this.controller.back();
+    else void this.controller.navigateBack(parentOf(this.router.url), { replaceUrl: true });
+  }
+
+  /** Drops every page that Ionic keeps alive, so that none outlives its account. */
+  restart(isSignedIn: boolean): void {
+    void this.controller.navigateRoot(isSignedIn ? '/home' : '/sign-in', { replaceUrl: true });
+  }
+}
+
+function parentOf(url: string): string {
+  if (url.includes('/summary/')) return url.slice(0, url.indexOf('/summary/'));
+  return url.startsWith('/simulator/scenario/') ? '/home/scenarios' : '/home/cases';
+}

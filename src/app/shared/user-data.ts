@@ -1,0 +1,57 @@
+import { computed, inject, Injectable, type Signal } from '@angular/core';
+import { rxResource } from '@angular/core/rxjs-interop';
+import { liveQuery } from 'dexie';
+import { catchError, concat, from, map, of, switchMap, timeout, timer, type Observable } from 'rxjs';
+import { BLOCKED_AFTER_MS, Database } from '../../storage/database';
+import { DEFAULT_PREFERENCES } from '../../storage/records';
+import { UserStore } from '../../storage/user-store';
+import { Account } from './account';
+
+const RETRY_AFTER_MS = 2000;
+
+export type Live<Value> = { readonly value: Value } | 'loading' | 'failed';
+
+/** The signed-in user's stored data. Everything read through it changes with the account. */
+@Injectable({ providedIn: 'root' })
+export class UserData {
+  private readonly user = inject(Account).user;
+  private readonly db = new Database();
+
+  readonly store = computed(() => {
+    const user = this.user();
+    return user && new UserStore(this.db, user.id);
+  });
+
+  private readonly storedPreferences = this.watch(of(null), (store) => store.getPreferences());
+  readonly preferences = computed(() => {
+    const stored = this.storedPreferences();
+    return typeof stored === 'string' ? DEFAULT_PREFERENCES : stored.value;
+  });
+  readonly volumeUnit = computed(() => this.preferences().volumeUnit);
+
+  constructor() {
+    // If this fails, the next start tries again.
+    this.db.purgeDeletedCases().catch(console.warn);
+  }
+
+  /** Follows a query as its argument and the data change, and retries a failure. Call it in an injection context. */
+  watch<Argument, Value>(
+    argument$: Observable<Argument>,
+    query: (store: UserStore, argument: Argument) => Promise<Value>,
+  ): Signal<Live<Value>> {
+    const follow = (store: UserStore, argument: Argument): Observable<Live<Value>> =>
+      from(liveQuery(() => query(store, argument))).pipe(
+        timeout({ first: BLOCKED_AFTER_MS }),
+        map((value) => ({ value })),
+        catchError((_, again) => {
+          this.db.reconnect();
+          return concat(of('failed' as const), timer(RETRY_AFTER_MS).pipe(switchMap(() => again)));
+        }),
+      );
+    return rxResource({
+      params: () => this.store() ?? undefined,
+      stream: ({ params: store }) => argument$.pipe(switchMap((argument) => follow(store, argument))),
+      defaultValue: 'loading',
+    }).value;
+  }
+}

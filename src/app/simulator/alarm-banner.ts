@@ -1,0 +1,72 @@
+import { ChangeDetectionStrategy, Component, computed, effect, inject, input } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { notifications, notificationsOff } from 'ionicons/icons';
+import { ALARMS, SILENCE_S, type Priority } from '../../sim/alarms';
+import type { Session } from '../session/session';
+import { AlarmTone } from './alarm-tone';
+
+@Component({
+  selector: 'app-alarm-banner',
+  imports: [IonIcon],
+  template: `
+    @let leftS = session().silenceLeftS();
+    <div class="banner" [class]="priority()">
+      <p role="alert" [class.crowded]="session().alarms().length > 2">
+        @if (priority(); as priority) {
+          <b>{{ priorityLabels[priority] }}</b> {{ text() }}
+        }
+      </p>
+      @if (!priority()) {
+        <p class="quiet">No alarms</p>
+      } @else if (priority() !== 'advisory') {
+        <button
+          type="button"
+          [attr.aria-label]="leftS ? 'Silenced for ' + leftS + ' s: tap to end' : 'Silence for ' + silenceS + ' s'"
+          (click)="session().toggleSilence()"
+        >
+          <ion-icon [icon]="leftS ? icons.notificationsOff : icons.notifications" aria-hidden="true" />
+          {{ leftS ? leftS + ' s' : 'Silence' }}
+        </button>
+      }
+    </div>
+  `,
+  styleUrl: './alarm-banner.css',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class AlarmBanner {
+  readonly session = input.required<Session>();
+
+  protected readonly icons = { notifications, notificationsOff };
+  protected readonly silenceS = SILENCE_S;
+  protected readonly priorityLabels: Record<Priority, string> = {
+    high: 'High',
+    medium: 'Medium',
+    advisory: 'Advisory',
+  };
+
+  private readonly alarms = computed(() =>
+    this.session()
+      .alarms()
+      .map((id) => ALARMS[id]),
+  );
+  protected readonly priority = computed(() => this.alarms().at(0)?.priority);
+  protected readonly text = computed(() =>
+    this.alarms()
+      .map(({ label }) => label)
+      .join(' · '),
+  );
+
+  private readonly audiblePriority = computed(() => {
+    const priority = this.priority();
+    const isAudible = this.session().isRunning() && this.session().silenceLeftS() === 0;
+    return isAudible && priority !== 'advisory' ? priority : undefined;
+  });
+
+  constructor() {
+    const tone = inject(AlarmTone);
+    effect((onCleanup) => {
+      const priority = this.audiblePriority();
+      if (priority) onCleanup(tone.start(priority));
+    });
+  }
+}

@@ -1,0 +1,31 @@
+import { ChangeDetectionStrategy, Component, computed, input, model, output } from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { inverseRatio } from '../../sim/conflicts';
+import { formatReading } from '../../sim/readings';
+import type { Session } from '../session/session';
+import { FieldList } from './field-list';
+
+export type Panel = 'ventilator' | 'patient';
+
+@Component({
+  selector: 'app-control-panels',
+  imports: [FieldList, IonContent],
+  templateUrl: './control-panels.html',
+  styleUrl: './control-panels.css',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class ControlPanels {
+  readonly session = input.required<Session>();
+  readonly panel = model.required<Panel>();
+  readonly tabTapped = output();
+
+  protected readonly tabs = [
+    { panel: 'ventilator', label: 'Ventilator' },
+    { panel: 'patient', label: 'Patient' },
+  ] as const;
+
+  protected readonly inverseRatioText = computed(() => {
+    const ratio = inverseRatio(this.session().settings());
+    return ratio === null ? null : formatReading('inspToExpRatio', ratio);
+  });
+}

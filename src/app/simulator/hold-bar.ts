@@ -1,0 +1,48 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { hourglassOutline, pause, play, stopCircleOutline } from 'ionicons/icons';
+import type { HoldKind, HoldResult, HoldState } from '../../sim/hold';
+import { describeHold, HOLD_NAMES } from '../session/hold-text';
+import type { Session } from '../session/session';
+
+/** The two holds, each with its result, and pause. */
+@Component({
+  selector: 'app-hold-bar',
+  imports: [IonIcon],
+  template: `
+    @for (hold of session().holds; track hold.kind) {
+      @let isIdle = hold.state() === 'idle';
+      <button type="button" class="hold" [attr.aria-pressed]="!isIdle" (click)="session().toggleHold(hold.kind)">
+        <span class="name">
+          <ion-icon [icon]="isIdle ? icons.stopCircleOutline : icons.hourglassOutline" aria-hidden="true" />
+          {{ names[hold.kind] }}
+        </span>
+        <span class="status" aria-live="polite">{{ statusOf(hold.kind, hold.state(), hold.result()) }}</span>
+      </button>
+    }
+    @let isRunning = session().runState() === 'running';
+    <button
+      type="button"
+      class="icon-button"
+      [class.resume]="!isRunning"
+      [attr.aria-label]="isRunning ? 'Pause' : 'Resume'"
+      (click)="session().setRunState(isRunning ? 'paused' : 'running')"
+    >
+      <ion-icon [icon]="isRunning ? icons.pause : icons.play" aria-hidden="true" />
+    </button>
+  `,
+  styleUrl: './hold-bar.css',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class HoldBar {
+  readonly session = input.required<Session>();
+
+  protected readonly icons = { hourglassOutline, pause, play, stopCircleOutline };
+  protected readonly names = HOLD_NAMES;
+
+  protected statusOf(kind: HoldKind, state: HoldState, result: HoldResult | null): string {
+    if (state === 'waiting') return 'Waiting… tap to cancel';
+    if (state === 'holding') return 'Holding…';
+    return result === null ? '' : describeHold(kind, result);
+  }
+}

@@ -1,0 +1,102 @@
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  ElementRef,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+  untracked,
+  viewChild,
+  viewChildren,
+} from '@angular/core';
+import { LOOPS, Loops } from '../../plot/loops';
+import { COLOURS, measureLayout } from '../../plot/plot';
+import { CHANNELS, ScaleTracker, shareOf, type Channel } from '../../plot/scales';
+import { Waveforms } from '../../plot/waveforms';
+import type { Session } from '../session/session';
+import { UserData } from '../shared/user-data';
+
+interface Axis {
+  readonly name: string;
+  readonly unit: string;
+  readonly colour: string;
+  readonly zeroPercent: number;
+  readonly ticks: readonly { readonly label: string; readonly percent: number }[];
+}
+
+const NAMES: Readonly<Record<Channel, string>> = { pressureCmH2O: 'Pressure', flowLpm: 'Flow', volumeMl: 'Volume' };
+
+/** The axes, which change seldom and are plain elements, over the canvases that change on every frame. */
+@Component({
+  selector: 'app-plot-view',
+  templateUrl: './plot-view.html',
+  styleUrl: './plot-view.css',
+  host: { '[class.loops]': 'showsLoops()' },
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class PlotView {
+  readonly session = input.required<Session>();
+  readonly showsLoops = input.required<boolean>();
+
+  private readonly data = inject(UserData);
+  private readonly canvasHost = viewChild.required<ElementRef<HTMLElement>>('canvases');
+  private readonly areas = viewChildren<ElementRef<HTMLElement>>('area');
+  private readonly size = signal('');
+  private readonly tracker = computed(() => new ScaleTracker(this.session().samples));
+  private readonly scales = linkedSignal(() => this.tracker().update());
+
+  protected readonly sweepS = computed(() => this.data.preferences().sweepS);
+  protected readonly lanes = computed(() => CHANNELS.map((channel) => this.axisOf(channel)));
+  protected readonly loops = computed(() =>
+    LOOPS.map(({ x, y, colour }) => ({ x: this.axisOf(x), y: this.axisOf(y), colour: COLOURS[colour] })),
+  );
+
+  constructor() {
+    const observer = new ResizeObserver(([{ contentRect }]) => {
+      // A page that Ionic has hidden has no size, and nothing to draw.
+      this.size.set(contentRect.width > 0 ? `${contentRect.width}x${contentRect.height}` : '');
+    });
+    observer.observe(inject<ElementRef<HTMLElement>>(ElementRef).nativeElement);
+    inject(DestroyRef).onDestroy(() => {
+      observer.disconnect();
+    });
+
+    afterRenderEffect((onCleanup) => {
+      if (!this.size()) return;
+      const [session, tracker, scales] = [this.session(), this.tracker(), this.scales()];
+      const areas = this.areas().map((area) => area.nativeElement);
+      const layout = measureLayout(this.canvasHost().nativeElement, areas, scales);
+      const plot = this.showsLoops()
+        ? new Loops(session.samples, layout)
+        : new Waveforms(session.samples, layout, this.sweepS());
+
+      const draw = (): void => {
+        const needed = tracker.update();
+        // New scales bring this effect round again, with new axes and a new plot.
+        if (needed !== scales) this.scales.set(needed);
+        else plot.draw(session.displayTimeS, session.isRunning());
+      };
+      // A pause shows the samples that scrolling had kept back.
+      session.runState();
+      untracked(draw);
+      session.onFrame = draw;
+      onCleanup(() => {
+        if (session.onFrame === draw) session.onFrame = null;
+      });
+    });
+  }
+
+  private axisOf(channel: Channel): Axis {
+    const scale = this.scales()[channel];
+    const unit = { pressureCmH2O: 'cmH₂O', flowLpm: 'L/min', volumeMl: this.data.volumeUnit() }[channel];
+    const ticks = [...new Set([scale.min, 0, scale.max])].map((value) => ({
+      label: String(unit === 'L' ? value / 1000 : value).replace('-', '−'),
+      percent: 100 * shareOf(scale, value),
+    }));
+    return { name: NAMES[channel], unit, colour: COLOURS[channel], zeroPercent: 100 * shareOf(scale, 0), ticks };
+  }
+}

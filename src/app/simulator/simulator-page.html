@@ -1,0 +1,40 @@
+@if (current.session(); as session) {
+  <main [class.wide]="isWide()" [style.--sheet-share]="sheetShare() < workingShare ? sheetShare() : workingShare">
+    <div class="bar">
+      <button type="button" class="icon-button" aria-label="Back" (click)="navigation.back()">
+        <ion-icon [icon]="icons.chevronBack" aria-hidden="true" />
+      </button>
+      <div class="heading">
+        <h1 dir="auto">{{ session.title() }}</h1>
+        <p>
+          <b>{{ modeLabel(session.settings().mode) }}</b>
+          @if (session.hasUnsavedChanges()) {
+            · unsaved
+          }
+        </p>
+      </div>
+      <button type="button" class="toggle" (click)="showsLoops.set(!showsLoops())">
+        <span>{{ showsLoops() ? 'Waves' : 'Loops' }}</span>
+      </button>
+      <button type="button" class="icon-button" aria-label="Save" (click)="current.save(session)">
+        <ion-icon [icon]="icons.saveOutline" aria-hidden="true" />
+      </button>
+      <button type="button" class="icon-button" aria-label="Menu" aria-haspopup="dialog" (click)="showMenu(session)">
+        <ion-icon [icon]="icons.ellipsisVertical" aria-hidden="true" />
+      </button>
+    </div>
+    <app-alarm-banner [session]="session" />
+    <app-plot-view [session]="session" [showsLoops]="showsLoops()" />
+    <app-monitor-strip [readings]="session.readings()" />
+    <app-hold-bar [session]="session" />
+    @if (isWide()) {
+      <app-control-panels [session]="session" [(panel)]="panel" />
+    }
+  </main>
+  <app-control-sheet
+    [session]="session"
+    [isOpen]="isOnScreen() && !isWide()"
+    [(share)]="sheetShare"
+    [(panel)]="panel"
+  />
+}

@@ -1,0 +1,89 @@
+import { ChangeDetectionStrategy, ChangeDetectorRef, Component, DestroyRef, inject, signal } from '@angular/core';
+import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
+import { Router } from '@angular/router';
+import { App } from '@capacitor/app';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { chevronBack, ellipsisVertical, saveOutline } from 'ionicons/icons';
+import { fromEvent, map, Observable } from 'rxjs';
+import { modeLabel } from '../../sim/field-text';
+import { CurrentSession } from '../session/current-session';
+import type { Session } from '../session/session';
+import { Dialogs } from '../shared/dialogs';
+import { Navigation } from '../shared/navigation';
+import { AlarmBanner } from './alarm-banner';
+import { ControlPanels, type Panel } from './control-panels';
+import { ControlSheet, WORKING_SHARE } from './control-sheet';
+import { HoldBar } from './hold-bar';
+import { MonitorStrip } from './monitor-strip';
+import { PlotView } from './plot-view';
+
+/** The width keeps an upright phone upright when its keyboard takes half of the height. */
+const WIDE_SCREEN = '(orientation: landscape) and (min-width: 640px)';
+
+const wentToBackground$ = new Observable<void>((subscriber) => {
+  const listener = App.addListener('appStateChange', ({ isActive }) => {
+    if (!isActive) subscriber.next();
+  });
+  return (): void => void listener.then((handle) => handle.remove());
+});
+
+@Component({
+  selector: 'app-simulator-page',
+  imports: [AlarmBanner, ControlPanels, ControlSheet, HoldBar, IonIcon, MonitorStrip, PlotView],
+  templateUrl: './simulator-page.html',
+  styleUrl: './simulator-page.css',
+  host: { class: 'bedside', '(window:beforeunload)': 'warnIfUnsaved($event)' },
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class SimulatorPage {
+  private readonly dialogs = inject(Dialogs);
+  private readonly router = inject(Router);
+  private readonly changeDetector = inject(ChangeDetectorRef);
+  private readonly wideQuery = matchMedia(WIDE_SCREEN);
+  private shownSession: Session | null = null;
+
+  protected readonly current = inject(CurrentSession);
+  protected readonly navigation = inject(Navigation);
+  protected readonly icons = { chevronBack, ellipsisVertical, saveOutline };
+  protected readonly modeLabel = modeLabel;
+
+  /** Ionic keeps this page alive under the summary. */
+  protected readonly isOnScreen = signal(false);
+  protected readonly showsLoops = signal(false);
+  protected readonly panel = signal<Panel>('ventilator');
+  protected readonly sheetShare = signal(WORKING_SHARE);
+  protected readonly workingShare = WORKING_SHARE;
+  protected readonly isWide = toSignal(fromEvent(this.wideQuery, 'change').pipe(map(() => this.wideQuery.matches)), {
+    initialValue: this.wideQuery.matches,
+  });
+
+  constructor() {
+    inject(DestroyRef).onDestroy(() => this.shownSession?.setOnScreen(false));
+    wentToBackground$.pipe(takeUntilDestroyed()).subscribe(() => {
+      const session = this.current.session();
+      if (session?.runState() === 'running') session.setRunState('paused');
+    });
+  }
+
+  ionViewWillEnter(): void {
+    this.shownSession = this.current.session();
+    this.shownSession?.setOnScreen(true);
+    this.isOnScreen.set(true);
+  }
+
+  ionViewWillLeave(): void {
+    this.shownSession?.setOnScreen(false);
+    this.isOnScreen.set(false);
+    // Ionic has already detached this page, so nothing else would close the sheet and stop the tone.
+    this.changeDetector.detectChanges();
+  }
+
+  protected warnIfUnsaved(event: BeforeUnloadEvent): void {
+    if (this.current.session()?.hasUnsavedChanges()) event.preventDefault();
+  }
+
+  protected async showMenu(session: Session): Promise<void> {
+    const choice = await this.dialogs.menu(session.title(), [{ answer: 'summary', text: 'Session summary' }]);
+    if (choice) this.navigation.open(`${this.router.url}/summary/${session.logId}`);
+  }
+}

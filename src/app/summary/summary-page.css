@@ -1,0 +1,70 @@
+.column {
+  outline-offset: -2px;
+}
+
+h2 {
+  font-size: 1.0625rem;
+  font-weight: 700;
+  overflow-wrap: anywhere;
+}
+
+dl {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 8px 16px;
+  margin: 12px 0 16px;
+}
+
+dd {
+  font-size: 1.75rem;
+  font-weight: 700;
+}
+
+dd,
+li {
+  font-variant-numeric: tabular-nums;
+}
+
+.error {
+  margin-bottom: 12px;
+}
+
+.rows > li {
+  align-items: baseline;
+  padding: 10px 0;
+}
+
+.time {
+  flex: 0 0 3.75rem;
+}
+
+.event {
+  display: grid;
+  gap: 2px;
+  justify-items: start;
+}
+
+b {
+  font-weight: 650;
+}
+
+.high,
+.medium,
+.advisory {
+  padding: 1px 10px;
+  border-radius: 999px;
+  background: var(--alarm-high);
+  color: #fff;
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+.medium {
+  background: var(--alarm-medium);
+  color: var(--on-yellow);
+}
+
+.advisory {
+  background: var(--alarm-advisory);
+}

@@ -1,0 +1,119 @@
+import { TRIGGERED_BREATH, type SampleRing } from '../sim/sample-ring';
+import { STEP_S } from '../sim/time';
+import { addCanvas, COLOURS, type Layout, type Plot } from './plot';
+import { CHANNELS, shareOf } from './scales';
+
+const TILE_WIDTH_PX = 40;
+const MARK_SIZE_PX = 4;
+const MARK_COLOUR = '#ffffff';
+/** The right edge runs this far behind the model, so that the traces scroll on every frame but are drawn on few. */
+const LAG_S = 0.08;
+
+/**
+ * Three scrolling traces. Each sample is drawn once, onto one of a row of narrow canvases, and the row is
+ * moved by a CSS transform. A tile that leaves on the left is wiped and comes back on the right.
+ */
+export class Waveforms implements Plot {
+  private readonly row = document.createElement('div');
+  private readonly tiles: CanvasRenderingContext2D[];
+  private readonly tileWidth: number;
+  private readonly pixelsPerS: number;
+
+  /** Columns count tile widths from time zero. */
+  private newestColumn = -Infinity;
+  private drawnSample = -1;
+  private drawnS = -Infinity;
+  private edgeS = -Infinity;
+
+  constructor(
+    private readonly ring: SampleRing,
+    private readonly layout: Layout,
+    private readonly sweepS: number,
+  ) {
+    const { host, width, height, pixelRatio } = layout;
+    this.tileWidth = Math.round(TILE_WIDTH_PX * pixelRatio);
+    this.pixelsPerS = width / sweepS;
+    this.row.style.willChange = 'transform';
+    const tileCount = Math.ceil((width + 2 * LAG_S * this.pixelsPerS) / this.tileWidth) + 2;
+    this.tiles = Array.from({ length: tileCount }, () => addCanvas(this.row, this.tileWidth, height, pixelRatio));
+    host.replaceChildren(this.row);
+  }
+
+  draw(timeS: number, isMoving: boolean): void {
+    this.edgeS = Math.max(this.edgeS, isMoving ? timeS - LAG_S : timeS);
+    if (this.edgeS > this.drawnS - STEP_S) this.drawNewSamples();
+    const { width, pixelRatio } = this.layout;
+    const offset = width + this.newestColumn * this.tileWidth - this.edgeS * this.pixelsPerS;
+    this.row.style.transform = `translateX(${Math.round(offset) / pixelRatio}px)`;
+  }
+
+  private drawNewSamples(): void {
+    const { ring, tileWidth, pixelsPerS } = this;
+    const last = ring.end - 1;
+    const lastS = ring.timeOf(last);
+    const first = Math.max(this.drawnSample, ring.sampleBefore(lastS - this.sweepS - LAG_S));
+    if (first === last) return;
+
+    // A line or a mark near a tile's edge spills onto its neighbour.
+    const spill = MARK_SIZE_PX * this.layout.pixelRatio;
+    const lastColumn = Math.floor((lastS * pixelsPerS + spill) / tileWidth);
+    const firstColumn = Math.floor((ring.timeOf(first) * pixelsPerS - spill) / tileWidth);
+    if (lastColumn > this.newestColumn) this.bringTilesTo(lastColumn);
+    for (let column = Math.max(firstColumn, lastColumn - this.tiles.length + 1); column <= lastColumn; column++) {
+      const left = column * tileWidth;
+      const from = Math.max(first, ring.sampleBefore((left - spill) / pixelsPerS));
+      const to = Math.min(last, ring.sampleBefore((left + tileWidth + spill) / pixelsPerS) + 1);
+      this.drawOnTile(this.tileOf(column), left, from, to);
+    }
+    this.drawnSample = last;
+    this.drawnS = lastS;
+  }
+
+  /** Tiles are placed from the newest column, so that offsets stay small however long the session runs. */
+  private bringTilesTo(newestColumn: number): void {
+    const { height, pixelRatio } = this.layout;
+    for (let column = newestColumn - this.tiles.length + 1; column <= newestColumn; column++) {
+      const tile = this.tileOf(column);
+      if (column > this.newestColumn) tile.clearRect(0, 0, this.tileWidth, height);
+      tile.canvas.style.transform = `translateX(${((column - newestColumn) * this.tileWidth) / pixelRatio}px)`;
+    }
+    this.newestColumn = newestColumn;
+  }
+
+  private tileOf(column: number): CanvasRenderingContext2D {
+    const count = this.tiles.length;
+    return this.tiles[((column % count) + count) % count];
+  }
+
+  private drawOnTile(tile: CanvasRenderingContext2D, left: number, from: number, to: number): void {
+    const { ring, pixelsPerS } = this;
+    const { areas, scales } = this.layout;
+    CHANNELS.forEach((channel, lane) => {
+      const { top, height } = areas[lane];
+      tile.beginPath();
+      for (let sample = from; sample <= to; sample++) {
+        const share = shareOf(scales[channel], ring[channel][ring.slot(sample)]);
+        tile.lineTo(ring.timeOf(sample) * pixelsPerS - left, top + (1 - share) * height);
+      }
+      tile.strokeStyle = COLOURS[channel];
+      tile.stroke();
+    });
+    for (let sample = from; sample <= to; sample++) {
+      if (ring.mark[ring.slot(sample)] === TRIGGERED_BREATH)
+        this.drawMark(tile, ring.timeOf(sample) * pixelsPerS - left);
+    }
+  }
+
+  /** A triangle under the pressure trace: this model has no pressure dip to show a trigger. */
+  private drawMark(tile: CanvasRenderingContext2D, x: number): void {
+    const { top, height } = this.layout.areas[0];
+    const size = MARK_SIZE_PX * this.layout.pixelRatio;
+    const tip = top + height;
+    tile.beginPath();
+    tile.moveTo(x, tip);
+    tile.lineTo(x + size, tip + 1.5 * size);
+    tile.lineTo(x - size, tip + 1.5 * size);
+    tile.fillStyle = MARK_COLOUR;
+    tile.fill();
+  }
+}

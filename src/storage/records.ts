@@ -1,0 +1,42 @@
+import type { Sex } from '../sim/body-weight';
+import type { VolumeUnit } from '../sim/field-text';
+import type { SessionEvent } from '../sim/session-event';
+import type { GroupedSettings } from '../sim/settings';
+
+// Stored format version 1, described in docs/storage.md. A change here needs a tested migration.
+
+export interface CaseRecord extends GroupedSettings {
+  readonly id: string;
+  readonly userId: string;
+  readonly name: string;
+  readonly notes: string;
+  readonly sourceScenarioId: string | null;
+  /** Milliseconds since 1970, as are all stored times. */
+  readonly createdAt: number;
+  readonly updatedAt: number;
+  /** IndexedDB cannot index a boolean. */
+  readonly deleted: 0 | 1;
+}
+
+export interface LogRecord {
+  readonly id: string;
+  readonly userId: string;
+  /** `scenario:ID`, `case:ID` or `new`. */
+  readonly caseRef: string;
+  readonly startedAt: number;
+  readonly durationS: number;
+  readonly events: readonly SessionEvent[];
+}
+
+export const SWEEPS_S = [3, 6, 12] as const;
+
+export interface Preferences {
+  readonly volumeUnit: VolumeUnit;
+  readonly sweepS: (typeof SWEEPS_S)[number];
+  readonly heightCm: number;
+  readonly sex: Sex;
+}
+
+export type PreferencesRecord = Partial<Preferences> & { readonly userId: string };
+
+export const DEFAULT_PREFERENCES: Preferences = { volumeUnit: 'mL', sweepS: 6, heightCm: 170, sex: 'male' };

@@ -1,0 +1,141 @@
+/* Type, and the frame that Ionic's parts put round each screen. */
+html {
+  --ion-font-family: ui-rounded, -apple-system, Roboto, system-ui, sans-serif;
+  --gutter-left: calc(20px + var(--ion-safe-area-left, 0px));
+  --gutter-right: calc(20px + var(--ion-safe-area-right, 0px));
+}
+
+body {
+  font-family: var(--ion-font-family);
+  line-height: 1.35;
+}
+
+h1,
+h2,
+h3,
+p,
+ol,
+ul,
+dl,
+dd {
+  margin: 0;
+  padding: 0;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 1px;
+}
+
+/* A screen's header. It paints the status bar's area too. */
+.bar {
+  --accent: var(--mint);
+  --on-accent: #04282a;
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 4px;
+  min-height: calc(60px + var(--ion-safe-area-top, 0px));
+  padding: var(--ion-safe-area-top, 0px) var(--gutter-right) 0 var(--gutter-left);
+  background: var(--bar);
+  color: var(--on-bar);
+
+  h1 {
+    flex: 1;
+    min-width: 0;
+    font-size: 1.375rem;
+    font-weight: 700;
+  }
+
+  > .icon-button:first-child {
+    margin-left: -12px;
+  }
+}
+
+/* A screen's content, kept to a readable width. */
+.column {
+  max-width: 46rem;
+  margin: 0 auto;
+  padding: 16px var(--gutter-right) calc(24px + var(--ion-safe-area-bottom, 0px)) var(--gutter-left);
+}
+
+ion-tab-bar {
+  min-height: 58px;
+}
+
+ion-tab-button.ios,
+ion-tab-button.md {
+  font-size: 0.8125rem;
+  font-weight: 600;
+  letter-spacing: 0;
+}
+
+ion-alert.ios,
+ion-alert.md {
+  --backdrop-opacity: 0.55;
+
+  .alert-wrapper {
+    border-radius: 22px;
+  }
+
+  .alert-message {
+    overflow-wrap: anywhere;
+  }
+
+  .alert-button {
+    min-height: 44px;
+    font-weight: 600;
+    text-transform: none;
+  }
+
+  .alert-button-role-destructive {
+    color: var(--danger);
+  }
+}
+
+ion-action-sheet.ios,
+ion-action-sheet.md {
+  --backdrop-opacity: 0.55;
+  --background: var(--surface);
+  --button-background: var(--surface);
+  --button-color: var(--ink);
+  --color: var(--muted);
+
+  .action-sheet-title {
+    height: auto;
+    overflow-wrap: anywhere;
+  }
+
+  .action-sheet-destructive {
+    color: var(--danger);
+  }
+}
+
+ion-toast {
+  --background: var(--mint);
+  --border-radius: 22px;
+  --color: #04282a;
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
+
+/* A toast only informs, so it must not take a tap meant for the control beneath it. */
+ion-toast::part(container) {
+  pointer-events: none;
+}
+
+ion-modal.sheet {
+  --height: 100%;
+  --width: 100%;
+  --border-radius: 22px 22px 0 0;
+  --box-shadow: 0 -1px 0 var(--line);
+
+  &::part(handle) {
+    top: 6px;
+    width: 44px;
+  }
+}
+
+ion-modal.dialog {
+  --backdrop-opacity: 0.55;
+}
