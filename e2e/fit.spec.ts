@@ -119,7 +119,7 @@ test('the whole job can be done by keyboard', async ({ app, page }) => {
     await app.settled();
     const isFocused = () => target.evaluate((element) => element.matches(':focus-within'));
     for (let presses = 0; presses < 120 && !(await isFocused()); presses++) await page.keyboard.press('Tab');
-    expect(await isFocused()).toBe(true);
+    expect(await isFocused(), String(target)).toBe(true);
   };
   const activate = async (target) => (await tabTo(target), page.keyboard.press('Enter'));
 

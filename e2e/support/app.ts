@@ -81,7 +81,14 @@ export class App {
   /** Waits out page transitions and sliding dialogs. */
   async settled() {
     await expect(this.page.locator('.ion-page-invisible')).toHaveCount(0);
-    await this.page.evaluate(() => Promise.allSettled(document.getAnimations().map(({ finished }) => finished)));
+    const isMoving = () => {
+      const roots = [
+        document,
+        ...[...document.querySelectorAll('ion-modal, ion-toast')].map((host) => host.shadowRoot),
+      ];
+      return roots.some((root) => root.getAnimations().some(({ playState }) => playState === 'running'));
+    };
+    await expect.poll(() => this.page.evaluate(isMoving)).toBe(false);
   }
 
   async openRow(name) {

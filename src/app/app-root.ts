@@ -1,19 +1,24 @@
 import { afterNextRender, ChangeDetectionStrategy, Component, effect, inject, untracked } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { StatusBar, Style } from '@capacitor/status-bar';
+import { AnimationController } from '@ionic/angular/animation-controller';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { pageTransition } from './page-transition';
 import { Account } from './shared/account';
+import { AppState } from './shared/app-state';
 import { Navigation } from './shared/navigation';
 
 @Component({
   selector: 'app-root',
   imports: [IonApp, IonRouterOutlet],
   // The iOS swipe back finishes before a guard can ask about unsaved changes.
-  template: '<ion-app><ion-router-outlet [swipeGesture]="false" /></ion-app>',
+  template: '<ion-app><ion-router-outlet [swipeGesture]="false" [animation]="transition" /></ion-app>',
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class AppRoot {
+  protected readonly transition = pageTransition(inject(AnimationController));
+
   constructor() {
     const account = inject(Account);
     const navigation = inject(Navigation);
@@ -27,6 +32,8 @@ export class AppRoot {
         });
       shownUser = user;
     });
+
+    inject(AppState).listen();
 
     // Every header is dark. The plugin rejects on the web.
     if (Capacitor.isNativePlatform()) void StatusBar.setStyle({ style: Style.Dark });

@@ -120,6 +120,7 @@ ion-toast {
 }
 
 /* A toast only informs, so it must not take a tap meant for the control beneath it. */
+ion-toast::part(wrapper),
 ion-toast::part(container) {
   pointer-events: none;
 }

@@ -12,7 +12,8 @@ import { bookmarks, options, pulse } from 'ionicons/icons';
     <ion-tabs>
       <ion-tab-bar slot="bottom">
         @for (tab of tabs; track tab.path) {
-          <ion-tab-button [tab]="tab.path">
+          <!-- Without an href a tab takes no keyboard focus. Its value is not used. -->
+          <ion-tab-button href="." [tab]="tab.path">
             <ion-icon [icon]="tab.icon" aria-hidden="true" />
             <span>{{ tab.label }}</span>
           </ion-tab-button>

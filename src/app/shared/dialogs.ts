@@ -73,6 +73,7 @@ export class Dialogs {
   /** Presents an overlay, and resolves to its data once it has gone. */
   async show(overlay: Overlay): Promise<unknown> {
     const dismissed = overlay.onDidDismiss();
+    void this.lastToast?.dismiss();
     this.open.push(overlay);
     await overlay.present();
     const { data } = await dismissed;

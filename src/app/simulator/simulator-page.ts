@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, ChangeDetectorRef, Component, DestroyRef, inject, signal } from '@angular/core';
 import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import { Router } from '@angular/router';
-import { App } from '@capacitor/app';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronBack, ellipsisVertical, saveOutline } from 'ionicons/icons';
-import { fromEvent, map, Observable } from 'rxjs';
+import { fromEvent, map } from 'rxjs';
 import { modeLabel } from '../../sim/field-text';
 import { CurrentSession } from '../session/current-session';
 import type { Session } from '../session/session';
+import { AppState } from '../shared/app-state';
 import { Dialogs } from '../shared/dialogs';
 import { Navigation } from '../shared/navigation';
 import { AlarmBanner } from './alarm-banner';
@@ -19,13 +19,6 @@ import { PlotView } from './plot-view';
 
 /** The width keeps an upright phone upright when its keyboard takes half of the height. */
 const WIDE_SCREEN = '(orientation: landscape) and (min-width: 640px)';
-
-const wentToBackground$ = new Observable<void>((subscriber) => {
-  const listener = App.addListener('appStateChange', ({ isActive }) => {
-    if (!isActive) subscriber.next();
-  });
-  return (): void => void listener.then((handle) => handle.remove());
-});
 
 @Component({
   selector: 'app-simulator-page',
@@ -59,6 +52,7 @@ export class SimulatorPage {
 
   constructor() {
     inject(DestroyRef).onDestroy(() => this.shownSession?.setOnScreen(false));
+    const { wentToBackground$ } = inject(AppState);
     wentToBackground$.pipe(takeUntilDestroyed()).subscribe(() => {
       const session = this.current.session();
       if (session?.runState() === 'running') session.setRunState('paused');
