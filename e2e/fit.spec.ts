@@ -173,8 +173,7 @@ test('controls keep clear of the status bar and the home bar', async ({ app, pag
   await expectClear(page.getByRole('tab', { name: 'Settings' }));
   await app.openRow('ARDS');
   await expectClear(app.button('Back'));
-  await page.getByRole('tabpanel').evaluate((content) => content.scrollToBottom(0));
-  await page.waitForTimeout(100);
+  await page.getByRole('tabpanel').evaluate((content) => content.scrollTo(0, content.scrollHeight));
   await expectClear(app.field('Low minute ventilation limit'));
   await app.button('Save').click();
   await expect(app.field('Name')).toBeFocused();

@@ -86,7 +86,9 @@ export class App {
         document,
         ...[...document.querySelectorAll('ion-modal, ion-toast')].map((host) => host.shadowRoot),
       ];
-      return roots.some((root) => root.getAnimations().some(({ playState }) => playState === 'running'));
+      return roots
+        .flatMap((root) => root.getAnimations())
+        .some(({ playState, effect }) => playState === 'running' && !effect.target.closest('app-plot-view'));
     };
     await expect.poll(() => this.page.evaluate(isMoving)).toBe(false);
   }

@@ -27,7 +27,7 @@ export interface Layout {
 }
 
 export interface Plot {
-  /** Brings the picture up to a simulated time. While `isMoving` it may keep a few samples for the next frame. */
+  /** Brings the picture up to a simulated time. `isMoving` says that time goes on, and more calls will follow. */
   draw(timeS: number, isMoving: boolean): void;
 }
 

@@ -1,5 +1,4 @@
 import { TRIGGERED_BREATH, type SampleRing } from '../sim/sample-ring';
-import { STEP_S } from '../sim/time';
 import { addCanvas, COLOURS, type Layout, type Plot } from './plot';
 import { CHANNELS, shareOf } from './scales';
 
@@ -7,11 +6,13 @@ const TILE_WIDTH_PX = 40;
 const MARK_SIZE_PX = 4;
 const MARK_COLOUR = '#ffffff';
 /** The right edge runs this far behind the model, so that the traces scroll on every frame but are drawn on few. */
-const LAG_S = 0.08;
+const LAG_S = 0.13;
+/** More is drawn when less than this is left beyond the edge: two frames' worth. */
+const REFILL_BELOW_S = 0.035;
 
 /**
  * Three scrolling traces. Each sample is drawn once, onto one of a row of narrow canvases, and the row is
- * moved by a CSS transform. A tile that leaves on the left is wiped and comes back on the right.
+ * moved by an animated transform. A tile that leaves on the left is wiped and comes back on the right.
  */
 export class Waveforms implements Plot {
   private readonly row = document.createElement('div');
@@ -23,7 +24,7 @@ export class Waveforms implements Plot {
   private newestColumn = -Infinity;
   private drawnSample = -1;
   private drawnS = -Infinity;
-  private edgeS = -Infinity;
+  private scrolling?: Animation;
 
   constructor(
     private readonly ring: SampleRing,
@@ -40,19 +41,31 @@ export class Waveforms implements Plot {
   }
 
   draw(timeS: number, isMoving: boolean): void {
-    this.edgeS = Math.max(this.edgeS, isMoving ? timeS - LAG_S : timeS);
-    if (this.edgeS > this.drawnS - STEP_S) this.drawNewSamples();
+    const edgeS = timeS - LAG_S;
+    if (isMoving && edgeS < this.drawnS - REFILL_BELOW_S) return;
+    this.drawNewSamples();
+    this.scroll(edgeS, isMoving ? Math.max(edgeS, this.drawnS) : edgeS);
+  }
+
+  /** The compositor moves the row on every frame, with no work for the main thread, and stops where the ink does. */
+  private scroll(fromS: number, toS: number): void {
     const { width, pixelRatio } = this.layout;
-    const offset = width + this.newestColumn * this.tileWidth - this.edgeS * this.pixelsPerS;
-    this.row.style.transform = `translateX(${Math.round(offset) / pixelRatio}px)`;
+    const transform = [fromS, toS].map((edgeS) => {
+      const offset = width + this.newestColumn * this.tileWidth - edgeS * this.pixelsPerS;
+      return `translateX(${Math.round(offset) / pixelRatio}px)`;
+    });
+    this.scrolling?.cancel();
+    this.row.style.transform = transform[1];
+    this.scrolling = this.row.animate({ transform }, (toS - fromS) * 1000);
+    // Left alone it would start a frame or two late, and the traces would stutter.
+    this.scrolling.startTime = document.timeline.currentTime;
   }
 
   private drawNewSamples(): void {
     const { ring, tileWidth, pixelsPerS } = this;
     const last = ring.end - 1;
     const lastS = ring.timeOf(last);
-    const first = Math.max(this.drawnSample, ring.sampleBefore(lastS - this.sweepS - LAG_S));
-    if (first === last) return;
+    const first = Math.max(this.drawnSample, ring.sampleBefore(lastS - this.sweepS - 2 * LAG_S));
 
     // A line or a mark near a tile's edge spills onto its neighbour.
     const spill = MARK_SIZE_PX * this.layout.pixelRatio;

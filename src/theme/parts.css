@@ -36,7 +36,7 @@ button {
     border: 1.5px solid var(--accent);
   }
 
-  ion-icon {
+  app-icon {
     font-size: 1.25rem;
   }
 }

@@ -2,7 +2,7 @@
 <header class="bar">
   <h1>My cases</h1>
   <button type="button" class="pill filled" (click)="navigation.open('/simulator/new')">
-    <ion-icon [icon]="icons.add" aria-hidden="true" /> New case
+    <app-icon [icon]="icons.add" /> New case
   </button>
 </header>
 <ion-content>
@@ -47,7 +47,7 @@
               [attr.aria-label]="'Actions for ' + item.name"
               (click)="showActions(item)"
             >
-              <ion-icon [icon]="icons.ellipsisVertical" aria-hidden="true" />
+              <app-icon [icon]="icons.ellipsisVertical" />
             </button>
           </li>
         }

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { add, ellipsisVertical } from 'ionicons/icons';
 import { BehaviorSubject } from 'rxjs';
 import { modeLabel } from '../../sim/field-text';
 import { nameOfCopy, type DamagedCase, type SavedCase } from '../../storage/saved-case';
 import type { UserStore } from '../../storage/user-store';
 import { Dialogs, type Option } from '../shared/dialogs';
+import { Icon } from '../shared/icon';
 import { MoreRows } from '../shared/more-rows';
 import { Navigation } from '../shared/navigation';
 import { UserData } from '../shared/user-data';
@@ -23,7 +23,7 @@ const ACTIONS: Option<'rename' | 'duplicate' | 'delete'>[] = [
 
 @Component({
   selector: 'app-cases-page',
-  imports: [IonContent, IonIcon, MoreRows],
+  imports: [IonContent, Icon, MoreRows],
   templateUrl: './cases-page.html',
   styleUrl: './cases-page.css',
   changeDetection: ChangeDetectionStrategy.OnPush,

@@ -1,20 +1,20 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonTabBar } from '@ionic/angular/ion-tab-bar';
 import { IonTabButton } from '@ionic/angular/ion-tab-button';
 import { IonTabs } from '@ionic/angular/ion-tabs';
 import { bookmarks, options, pulse } from 'ionicons/icons';
+import { Icon } from '../shared/icon';
 
 @Component({
   selector: 'app-home-page',
-  imports: [IonIcon, IonTabBar, IonTabButton, IonTabs],
+  imports: [Icon, IonTabBar, IonTabButton, IonTabs],
   template: `
     <ion-tabs>
       <ion-tab-bar slot="bottom">
         @for (tab of tabs; track tab.path) {
           <!-- Without an href a tab takes no keyboard focus. Its value is not used. -->
           <ion-tab-button href="." [tab]="tab.path">
-            <ion-icon [icon]="tab.icon" aria-hidden="true" />
+            <app-icon [icon]="tab.icon" />
             <span>{{ tab.label }}</span>
           </ion-tab-button>
         }
@@ -22,7 +22,7 @@ import { bookmarks, options, pulse } from 'ionicons/icons';
     </ion-tabs>
   `,
   styles: `
-    ion-tab-button ion-icon {
+    ion-tab-button app-icon {
       margin: 4px 0 2px;
       font-size: 24px;
     }

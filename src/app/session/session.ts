@@ -80,7 +80,7 @@ export class Session {
 
   /** Simulated time, with the part of a step that real time has run past it, for smooth scrolling. */
   get displayTimeS(): number {
-    return this.simulation.timeS + (this.isRunning() ? this.loop.spareS : 0);
+    return this.simulation.timeS + this.loop.spareS;
   }
 
   get log(): SessionLog {

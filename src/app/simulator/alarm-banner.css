@@ -67,6 +67,6 @@ button {
   font-variant-numeric: tabular-nums;
 }
 
-ion-icon {
+app-icon {
   font-size: 20px;
 }

@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { notifications, notificationsOff } from 'ionicons/icons';
 import { ALARMS, SILENCE_S, type Priority } from '../../sim/alarms';
 import type { Session } from '../session/session';
+import { Icon } from '../shared/icon';
 import { AlarmTone } from './alarm-tone';
 
 @Component({
   selector: 'app-alarm-banner',
-  imports: [IonIcon],
+  imports: [Icon],
   template: `
     @let leftS = session().silenceLeftS();
     <div class="banner" [class]="priority()">
@@ -24,7 +24,7 @@ import { AlarmTone } from './alarm-tone';
           [attr.aria-label]="leftS ? 'Silenced for ' + leftS + ' s: tap to end' : 'Silence for ' + silenceS + ' s'"
           (click)="session().toggleSilence()"
         >
-          <ion-icon [icon]="leftS ? icons.notificationsOff : icons.notifications" aria-hidden="true" />
+          <app-icon [icon]="leftS ? icons.notificationsOff : icons.notifications" />
           {{ leftS ? leftS + ' s' : 'Silence' }}
         </button>
       }

@@ -26,6 +26,15 @@
   color: var(--ink);
 }
 
+/* The class tells Ionic's sheet that a drag here may be a scroll. */
+.ion-content-scroll-host {
+  flex: 1;
+  overflow: hidden auto;
+  overscroll-behavior: contain;
+  contain: strict;
+  scroll-padding: 24px 0 8px;
+}
+
 .panel {
   max-width: 40rem;
   margin: 0 auto;

@@ -12,16 +12,16 @@
 </div>
 
 @if (panel() === 'ventilator') {
-  <ion-content role="tabpanel" aria-label="Ventilator">
+  <div class="ion-content-scroll-host" role="tabpanel" aria-label="Ventilator">
     <div class="panel">
       <app-field-list [session]="session()" [groups]="['vent']" />
       <h2 class="section-title">Alarm limits</h2>
       <app-field-list [session]="session()" [groups]="['alarmLimits']" />
     </div>
-  </ion-content>
+  </div>
 } @else {
   @let scenario = session().scenario;
-  <ion-content role="tabpanel" aria-label="Patient">
+  <div class="ion-content-scroll-host" role="tabpanel" aria-label="Patient">
     <div class="panel">
       @if (scenario) {
         <p class="text">
@@ -42,7 +42,7 @@
         </ul>
       }
     </div>
-  </ion-content>
+  </div>
 }
 
 <!-- Below the controls, so that it does not move the one under the user's thumb. -->

@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component, computed, input, model, output } from '@angular/core';
-import { IonContent } from '@ionic/angular/ion-content';
 import { inverseRatio } from '../../sim/conflicts';
 import { formatReading } from '../../sim/readings';
 import type { Session } from '../session/session';
@@ -9,7 +8,7 @@ export type Panel = 'ventilator' | 'patient';
 
 @Component({
   selector: 'app-control-panels',
-  imports: [FieldList, IonContent],
+  imports: [FieldList],
   templateUrl: './control-panels.html',
   styleUrl: './control-panels.css',
   changeDetection: ChangeDetectionStrategy.OnPush,

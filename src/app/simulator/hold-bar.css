@@ -30,7 +30,7 @@ button {
   font-weight: 650;
 }
 
-.name ion-icon {
+.name app-icon {
   font-size: 15px;
 }
 

@@ -1,20 +1,20 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { hourglassOutline, pause, play, stopCircleOutline } from 'ionicons/icons';
 import type { HoldKind, HoldResult, HoldState } from '../../sim/hold';
 import { describeHold, HOLD_NAMES } from '../session/hold-text';
 import type { Session } from '../session/session';
+import { Icon } from '../shared/icon';
 
 /** The two holds, each with its result, and pause. */
 @Component({
   selector: 'app-hold-bar',
-  imports: [IonIcon],
+  imports: [Icon],
   template: `
     @for (hold of session().holds; track hold.kind) {
       @let isIdle = hold.state() === 'idle';
       <button type="button" class="hold" [attr.aria-pressed]="!isIdle" (click)="session().toggleHold(hold.kind)">
         <span class="name">
-          <ion-icon [icon]="isIdle ? icons.stopCircleOutline : icons.hourglassOutline" aria-hidden="true" />
+          <app-icon [icon]="isIdle ? icons.stopCircleOutline : icons.hourglassOutline" />
           {{ names[hold.kind] }}
         </span>
         <span class="status" aria-live="polite">{{ statusOf(hold.kind, hold.state(), hold.result()) }}</span>
@@ -28,7 +28,7 @@ import type { Session } from '../session/session';
       [attr.aria-label]="isRunning ? 'Pause' : 'Resume'"
       (click)="session().setRunState(isRunning ? 'paused' : 'running')"
     >
-      <ion-icon [icon]="isRunning ? icons.pause : icons.play" aria-hidden="true" />
+      <app-icon [icon]="isRunning ? icons.pause : icons.play" />
     </button>
   `,
   styleUrl: './hold-bar.css',

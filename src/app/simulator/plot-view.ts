@@ -80,7 +80,7 @@ export class PlotView {
         if (needed !== scales) this.scales.set(needed);
         else plot.draw(session.displayTimeS, session.isRunning());
       };
-      // A pause shows the samples that scrolling had kept back.
+      // A pause must stop the scrolling.
       session.runState();
       untracked(draw);
       session.onFrame = draw;

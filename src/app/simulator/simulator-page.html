@@ -2,7 +2,7 @@
   <main [class.wide]="isWide()" [style.--sheet-share]="sheetShare() < workingShare ? sheetShare() : workingShare">
     <div class="bar">
       <button type="button" class="icon-button" aria-label="Back" (click)="navigation.back()">
-        <ion-icon [icon]="icons.chevronBack" aria-hidden="true" />
+        <app-icon [icon]="icons.chevronBack" />
       </button>
       <div class="heading">
         <h1 dir="auto">{{ session.title() }}</h1>
@@ -17,10 +17,10 @@
         <span>{{ showsLoops() ? 'Waves' : 'Loops' }}</span>
       </button>
       <button type="button" class="icon-button" aria-label="Save" (click)="current.save(session)">
-        <ion-icon [icon]="icons.saveOutline" aria-hidden="true" />
+        <app-icon [icon]="icons.saveOutline" />
       </button>
       <button type="button" class="icon-button" aria-label="Menu" aria-haspopup="dialog" (click)="showMenu(session)">
-        <ion-icon [icon]="icons.ellipsisVertical" aria-hidden="true" />
+        <app-icon [icon]="icons.ellipsisVertical" />
       </button>
     </div>
     <app-alarm-banner [session]="session" />

@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, ChangeDetectorRef, Component, DestroyRef, inject, signal } from '@angular/core';
 import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import { Router } from '@angular/router';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronBack, ellipsisVertical, saveOutline } from 'ionicons/icons';
 import { fromEvent, map } from 'rxjs';
 import { modeLabel } from '../../sim/field-text';
@@ -9,6 +8,7 @@ import { CurrentSession } from '../session/current-session';
 import type { Session } from '../session/session';
 import { AppState } from '../shared/app-state';
 import { Dialogs } from '../shared/dialogs';
+import { Icon } from '../shared/icon';
 import { Navigation } from '../shared/navigation';
 import { AlarmBanner } from './alarm-banner';
 import { ControlPanels, type Panel } from './control-panels';
@@ -22,7 +22,7 @@ const WIDE_SCREEN = '(orientation: landscape) and (min-width: 640px)';
 
 @Component({
   selector: 'app-simulator-page',
-  imports: [AlarmBanner, ControlPanels, ControlSheet, HoldBar, IonIcon, MonitorStrip, PlotView],
+  imports: [AlarmBanner, ControlPanels, ControlSheet, HoldBar, Icon, MonitorStrip, PlotView],
   templateUrl: './simulator-page.html',
   styleUrl: './simulator-page.css',
   host: { class: 'bedside', '(window:beforeunload)': 'warnIfUnsaved($event)' },

@@ -1,6 +1,6 @@
 <header class="bar">
   <button type="button" class="icon-button" aria-label="Back" (click)="navigation.back()">
-    <ion-icon [icon]="backIcon" aria-hidden="true" />
+    <app-icon [icon]="backIcon" />
   </button>
   <h1>Session summary</h1>
 </header>

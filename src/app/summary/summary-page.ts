@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, resource, signal } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronBack } from 'ionicons/icons';
 import { CurrentSession } from '../session/current-session';
+import { Icon } from '../shared/icon';
 import { MoreRows } from '../shared/more-rows';
 import { Navigation } from '../shared/navigation';
 import { UserData } from '../shared/user-data';
@@ -14,7 +14,7 @@ const PAGE_SIZE = 20;
 
 @Component({
   selector: 'app-summary-page',
-  imports: [IonContent, IonIcon, MoreRows],
+  imports: [IonContent, Icon, MoreRows],
   templateUrl: './summary-page.html',
   styleUrl: './summary-page.css',
   changeDetection: ChangeDetectionStrategy.OnPush,
