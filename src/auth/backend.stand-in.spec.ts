@@ -1,0 +1,50 @@
+import { beforeEach, expect, it, vi } from 'vitest';
+import { Authenticator } from './authenticator';
+import { BACKEND } from './backend.stand-in';
+
+let stored, authenticator;
+
+beforeEach(() => {
+  vi.stubGlobal('navigator', { onLine: true });
+  stored = new Map();
+  const storage = {
+    getItem: (key) => stored.get(key) ?? null,
+    setItem: (key, value) => stored.set(key, value),
+    removeItem: (key) => stored.delete(key),
+  };
+  authenticator = new Authenticator(BACKEND, storage, () => undefined);
+});
+
+async function idOf(email) {
+  expect(await authenticator.verifyCode(email, '123456')).toBeNull();
+  const { id } = authenticator.user;
+  authenticator.signOut();
+  expect(authenticator.user).toBeNull();
+  return id;
+}
+
+it('gives each address a fixed uuid, in any letter case', async () => {
+  const id = await idOf('a@example.com');
+  expect(id).toMatch(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+  expect(await idOf(' A@Example.com')).toBe(id);
+  expect(await idOf('b@example.com')).not.toBe(id);
+});
+
+it('refuses any other code', async () => {
+  expect(await authenticator.verifyCode('a@example.com', '654321')).toContain('Wrong or expired code');
+  expect(authenticator.user).toBeNull();
+});
+
+it.each([
+  ['network', 'offline'],
+  ['expired', 'Wrong or expired code'],
+  ['429', 'Too many requests'],
+])('can be switched to fail with %s', async (failure, message) => {
+  stored.set('stand-in-failure', failure);
+  expect(await authenticator.verifyCode('a@example.com', '123456')).toContain(message);
+});
+
+it.each(['{', 'null', '{"user":{}}'])('takes the damaged session %s as signed out', (session) => {
+  stored.set(BACKEND.storageKey, session);
+  expect(authenticator.user).toBeNull();
+});
