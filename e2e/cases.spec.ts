@@ -167,6 +167,19 @@ test.describe('leaving with unsaved changes', () => {
     await expect(app.field('PEEP')).toHaveValue('14');
   });
 
+  test('double taps open one dialog and ask one question', async ({ app, page }) => {
+    const doubleTap = (name) => app.button(name).evaluate((button) => (button.click(), button.click()));
+    await app.openRow('ARDS');
+    await doubleTap('Save');
+    await expect(app.field('Name')).toBeFocused();
+    await expect(app.dialog()).toHaveCount(1);
+    await app.submitDialog('Once');
+    await app.type('PEEP', 14);
+    await doubleTap('Back');
+    await app.answer('Discard');
+    await expect(page).toHaveURL(/home\/scenarios$/);
+  });
+
   test('a change that was undone does not ask', async ({ app }) => {
     await app.openRow('ARDS');
     await app.type('PEEP', 14);

@@ -27,10 +27,11 @@ function findMisfits(scope) {
     if (!control.contains(document.elementFromPoint(x + width / 2, y + height / 2)))
       misfits.push(`covered: ${name(control)}`);
   }
-  for (const box of [...document.querySelectorAll(`:is(${scope}) :is(button, dd, dt, .banner, .column, main)`)].filter(
-    isShown,
-  )) {
-    const spillsDown = box.matches('button, .banner') && box.scrollHeight > box.clientHeight + 1;
+  for (const box of [
+    ...document.querySelectorAll(`:is(${scope}) :is(button, dd, dt, .banner, .column, .panel, main)`),
+  ].filter(isShown)) {
+    const spillsDown =
+      box.matches('button, .banner, app-simulator-page main') && box.scrollHeight > box.clientHeight + 1;
     if (spillsDown || box.scrollWidth > box.clientWidth + 1) misfits.push(`spills: ${name(box)}`);
   }
   return misfits;

@@ -39,7 +39,7 @@ function highestDrawn(page, graph) {
     .nth(graph)
     .evaluate((area) => {
       const box = area.getBoundingClientRect();
-      const ticks = [...area.querySelectorAll('.tick:not(.below)')].map((tick) =>
+      const ticks = [...area.querySelectorAll('.tick:not(.upright)')].map((tick) =>
         Number(tick.textContent.replace('−', '-')),
       );
       let top = Infinity;
@@ -153,6 +153,29 @@ test('the summary lists changes in order, a drag as one, and the same simulation
   await page.reload();
   await expect(app.summaryRows()).toHaveText(rows);
   await expect(page.locator('app-summary-page dd').first()).toHaveText(/^0:[1-5]\d$/);
+});
+
+test('a slanting touch drag moves the slider, and a swipe over it only scrolls', async ({ app, page, context }) => {
+  const cdp = await context.newCDPSession(page);
+  const slider = page.getByRole('slider', { name: 'Tidal volume' });
+  const box = await slider.boundingBox();
+  const swipe = async (share, right, down) => {
+    for (let move = 0; move <= 10; move++) {
+      const point = { x: box.x + share * box.width + (right * move) / 10, y: box.y + 22 + (down * move) / 10 };
+      await cdp.send('Input.dispatchTouchEvent', { type: move ? 'touchMove' : 'touchStart', touchPoints: [point] });
+    }
+    await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await app.settled();
+  };
+  await swipe(0.4, 150, 60);
+  await expect(app.field('Tidal volume')).toHaveValue('1000');
+  expect(await slider.boundingBox()).toEqual(box);
+  await swipe(0.2, 2, 30);
+  await expect.poll(() => slider.boundingBox()).toEqual(box);
+  await swipe(0.2, 5, -100);
+  await expect.poll(async () => (await slider.boundingBox()).y).toBeLessThan(box.y - 50);
+  await app.openSummary();
+  await expect(app.summaryRows().filter({ hasText: 'Tidal volume' })).toHaveText([/500 mL → 1000 mL/]);
 });
 
 test('a waiting hold says so, and a second tap cancels it', async ({ app }) => {

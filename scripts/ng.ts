@@ -1,5 +1,5 @@
 // Runs `ng serve` or `ng build` with the Supabase settings from the environment. Further arguments go to ng.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { hasSupabaseSettings, readSupabaseSettings } from './supabase-settings';
 
 function signInArguments(command: string): string[] {
@@ -17,7 +17,9 @@ function signInArguments(command: string): string[] {
 const [command, ...rest] = process.argv.slice(2);
 try {
   const ng = ['node_modules/@angular/cli/bin/ng.js', command, ...signInArguments(command), ...rest];
-  process.exitCode = spawnSync(process.execPath, ng, { stdio: 'inherit' }).status ?? 1;
+  const child = spawn(process.execPath, ng, { stdio: 'inherit' });
+  child.on('exit', (code) => (process.exitCode = code ?? 1));
+  process.on('SIGTERM', () => child.kill());
 } catch (error) {
   console.error(`Cannot ${command} the app: ${(error as Error).message} See docs/sign-in.md.`);
   process.exitCode = 1;

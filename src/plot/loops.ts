@@ -15,7 +15,7 @@ export const LOOPS: readonly LoopAxes[] = [
 ];
 
 const TILE_SIZE_PX = 64;
-const PREVIOUS_BREATH_ALPHA = 0.35;
+const PREVIOUS_BREATH_ALPHA = 0.42;
 
 interface Tile {
   readonly context: CanvasRenderingContext2D;

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { runCase } from './case-runner';
 import { findConflict } from './conflicts';
 import { FIELD_KEYS, FIELDS, isChoiceKey } from './fields';
+import { groupSettings } from './grouped-settings';
 import { Simulation } from './simulation';
 import { start } from './testing/run';
 
@@ -90,6 +92,37 @@ it('conserves gas exactly in volume control: VT in equals Vte plus the change in
       expect(next.readings.vteMl + next.volume - breaths[index].volume).toBeCloseTo(settings.tidalVolumeMl, 5);
     });
   });
+});
+
+it('settles on the closed form for a passive patient in volume and pressure control', () => {
+  const passive = { muscleAmplitudeCmH2O: 0, highPressureCmH2O: 60 };
+  const modes = ['VC_CMV', 'VC_SIMV', 'PC_CMV'].map((mode) => settingsWith({ ...passive, mode }));
+  fc.assert(
+    fc.property(fc.oneof(...modes), (settings) => {
+      const { complianceMlPerCmH2O: compliance, resistanceCmH2OPerLPerS: resistance, tidalVolumeMl } = settings;
+      const meanFlowLpm = settings.peakFlowLpm * (settings.flowPattern === 'square' ? 1 : 0.75);
+      const isPressure = settings.mode === 'PC_CMV';
+      const inspS = isPressure ? settings.inspTimeS : (0.06 * tidalVolumeMl) / meanFlowLpm;
+      const expS = 60 / settings.setRate - inspS;
+      const [leftInInsp, leftInExp] = [inspS, expS].map((timeS) => Math.exp((-1000 * timeS) / resistance / compliance));
+      const topMl = isPressure
+        ? (compliance * settings.inspPressureCmH2O * (1 - leftInInsp)) / (1 - leftInInsp * leftInExp)
+        : tidalVolumeMl / (1 - leftInExp);
+      // Leaves out what the pressure limit would cut.
+      const resistiveCmH2O = (resistance * settings.peakFlowLpm) / 60;
+      fc.pre(
+        settings.peepCmH2O + (isPressure ? settings.inspPressureCmH2O : topMl / compliance + resistiveCmH2O) <= 60,
+      );
+
+      const readings = runCase({ ...groupSettings(settings), runSeconds: 600 });
+      expect(readings.vteMl).toBeCloseTo(topMl * (1 - leftInExp), 3);
+      expect(readings.autoPeepCmH2O).toBeCloseTo((topMl * leftInExp) / compliance, 4);
+      expect(readings.pplatCmH2O).toBeCloseTo(settings.peepCmH2O + topMl / compliance, 4);
+      expect(readings.rrTotal).toBeCloseTo(settings.setRate, 6);
+      expect(readings.inspToExpRatio / (inspS / expS)).toBeCloseTo(1, 5);
+    }),
+    OPTIONS,
+  );
 });
 
 it('never sticks in a phase', () => {

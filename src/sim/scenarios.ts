@@ -46,7 +46,7 @@ export const SCENARIOS: readonly Scenario[] = [
     difficulty: 'basic',
     description:
       'The pressures look gentle, so watch Vte and minute ventilation. ' +
-      'Aim for about 6 mL/kg and 7 L/min, with a driving pressure of 15 or less.',
+      'Ideal body weight is 55 kg: aim for about 6 mL/kg and 7 L/min, with a driving pressure of 15 or less.',
     learningPoints: [
       'Pressure control fixes the pressure; the volume depends on the lungs. Lower compliance and Vte falls while PIP stays put.',
       'Once inspiratory flow has reached zero, a longer Ti adds no volume.',
@@ -68,7 +68,7 @@ export const SCENARIOS: readonly Scenario[] = [
     summary: 'Awake and recovering, on a trial of CPAP.',
     difficulty: 'basic',
     description:
-      'Look at the rate and Vte, and judge whether this trial passes: aim for a rate under 105 times the Vte in litres. ' +
+      'Judge whether this trial passes: RR total divided by Vte in litres should stay under 105. ' +
       'To see one fail, set compliance to 30, effort amplitude to 8 and effort rate to 32.',
     learningPoints: [
       'On CPAP the pressure trace is flat: the patient moves all of the gas.',
@@ -114,7 +114,7 @@ export const SCENARIOS: readonly Scenario[] = [
     difficulty: 'intermediate',
     description:
       'Compare the mandatory breaths with those that the patient takes between them. ' +
-      'Aim for spontaneous breaths of at least 5 mL/kg, without raising the set rate.',
+      'Ideal body weight is 70 kg: aim for spontaneous breaths of at least 5 mL/kg, without raising the set rate.',
     learningPoints: [
       'SIMV guarantees only the mandatory breaths; the others get just the pressure support that you set.',
       'Vte changes from breath to breath, so read the volume trace as well as the number.',

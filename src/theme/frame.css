@@ -128,7 +128,7 @@ ion-toast::part(container) {
 ion-modal.sheet {
   --height: 100%;
   --width: 100%;
-  --border-radius: 22px 22px 0 0;
+  --border-radius: 22px;
   --box-shadow: 0 -1px 0 var(--line);
 
   &::part(handle) {

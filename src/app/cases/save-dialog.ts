@@ -90,6 +90,10 @@ export class SaveDialogOpener {
 
   /** Resolves to whether the case was saved. */
   async open(request: SaveRequest): Promise<boolean> {
+    return (await this.dialogs.show(() => this.create(request))) === SAVED;
+  }
+
+  private async create(request: SaveRequest): Promise<HTMLIonModalElement> {
     const modal = await this.modals.create({
       component: SaveDialog,
       componentProps: { request },
@@ -99,6 +103,6 @@ export class SaveDialogOpener {
     modal.addEventListener('ionModalDidPresent', () => {
       if (!modal.querySelector(':focus')) modal.querySelector('input')?.focus();
     });
-    return (await this.dialogs.show(modal)) === SAVED;
+    return modal;
   }
 }

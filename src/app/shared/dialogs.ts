@@ -28,7 +28,8 @@ export class Dialogs {
   private readonly alerts = inject(AlertController);
   private readonly menus = inject(ActionSheetController);
   private readonly toasts = inject(ToastController);
-  private readonly open: Overlay[] = [];
+  private open: Overlay[] = [];
+  private isOpening = false;
   private lastToast?: Overlay;
 
   constructor() {
@@ -36,6 +37,7 @@ export class Dialogs {
     effect(() => {
       user();
       for (const overlay of [...this.open, this.lastToast]) void overlay?.dismiss(undefined, FORCED);
+      this.open = [];
     });
   }
 
@@ -44,8 +46,8 @@ export class Dialogs {
     let chosen: Answer | null = null;
     const buttons = buttonsFor(options, (answer) => (chosen = answer));
     // Side by side, Cancel comes first; stacked, it comes last.
-    await this.show(
-      await this.alerts.create({ header, message, buttons: options.length > 1 ? buttons : buttons.reverse() }),
+    await this.show(() =>
+      this.alerts.create({ header, message, buttons: options.length > 1 ? buttons : buttons.reverse() }),
     );
     return chosen;
   }
@@ -53,7 +55,7 @@ export class Dialogs {
   /** Resolves to the chosen answer, or to null on Cancel. */
   async menu<Answer extends string>(header: string, options: Option<Answer>[]): Promise<Answer | null> {
     let chosen: Answer | null = null;
-    await this.show(await this.menus.create({ header, buttons: buttonsFor(options, (answer) => (chosen = answer)) }));
+    await this.show(() => this.menus.create({ header, buttons: buttonsFor(options, (answer) => (chosen = answer)) }));
     return chosen;
   }
 
@@ -70,14 +72,17 @@ export class Dialogs {
     return this.toast(`${whatFailed} ${(error as Error).message}`);
   }
 
-  /** Presents an overlay, and resolves to its data once it has gone. */
-  async show(overlay: Overlay): Promise<unknown> {
+  /** Presents an overlay, and resolves to its data once it has gone. A double tap opens only one. */
+  async show(create: () => Promise<Overlay>): Promise<unknown> {
+    if (this.isOpening) return undefined;
+    this.isOpening = true;
+    const overlay = await create();
     const dismissed = overlay.onDidDismiss();
     void this.lastToast?.dismiss();
     this.open.push(overlay);
-    await overlay.present();
+    await overlay.present().finally(() => (this.isOpening = false));
     const { data } = await dismissed;
-    this.open.splice(this.open.indexOf(overlay), 1);
+    this.open = this.open.filter((other) => other !== overlay);
     return data;
   }
 

@@ -1,12 +1,13 @@
 import { Location } from '@angular/common';
 import { inject, Injectable } from '@angular/core';
-import { Router } from '@angular/router';
+import { NavigationCancel, NavigationEnd, NavigationError, NavigationSkipped, Router } from '@angular/router';
 import { App } from '@capacitor/app';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
 
 /** Above Ionic's own navigation, and below its dialogs. */
 const BACK_BUTTON_PRIORITY = 1;
+const OUTCOMES = [NavigationEnd, NavigationCancel, NavigationError, NavigationSkipped];
 
 /** Keeps the on-screen back button, browser Back and Android's Back on one history. */
 @Injectable({ providedIn: 'root' })
@@ -14,8 +15,12 @@ export class Navigation {
   private readonly controller = inject(NavController);
   private readonly location = inject(Location);
   private readonly router = inject(Router);
+  private isGoingBack = false;
 
   constructor() {
+    this.router.events.subscribe((event) => {
+      if (OUTCOMES.some((outcome) => event instanceof outcome)) this.isGoingBack = false;
+    });
     inject(Platform).backButton.subscribeWithPriority(BACK_BUTTON_PRIORITY, () => {
       if (this.router.url.startsWith('/simulator/')) this.back();
       else void App.exitApp();
@@ -27,6 +32,9 @@ export class Navigation {
   }
 
   back(): void {
+    // A double tap would go back twice.
+    if (this.isGoingBack) return;
+    this.isGoingBack = true;
     const state = this.location.getState() as { followsParent?: true } | null;
     if (state?.followsParent) this.controller.back();
     else void this.controller.navigateBack(parentOf(this.router.url), { replaceUrl: true });

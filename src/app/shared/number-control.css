@@ -27,21 +27,22 @@ label {
 
 [type='range'] {
   flex: 1;
-  min-width: 0;
+  width: 0;
   height: 44px;
-  margin: 0;
+  margin: 0 -9px;
   appearance: none;
-  background: linear-gradient(var(--outline), var(--outline)) center / 100% 3px no-repeat;
+  background: linear-gradient(var(--outline), var(--outline)) center / calc(100% - 18px) 3px no-repeat;
   /* A drag repaints only this layer, not the whole panel. */
   will-change: transform;
 }
 
 [type='range']::-webkit-slider-thumb {
-  width: 26px;
-  height: 26px;
-  border-radius: 50%;
+  /* iOS drags only by the thumb, so it is larger than it looks. */
+  width: 44px;
+  height: 44px;
   appearance: none;
-  background: var(--accent);
+  background: radial-gradient(circle, var(--accent) 12.5px, transparent 13px);
+  box-shadow: none;
 }
 
 .stepper {

@@ -17,6 +17,7 @@
     [attr.aria-valuetext]="spoken()"
     (input)="shown.set(slider.valueAsNumber)"
     (change)="endDrag(slider)"
+    (pointercancel)="resetSlider(slider)"
   />
   <div class="stepper">
     <button

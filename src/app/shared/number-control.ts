@@ -55,9 +55,14 @@ export class NumberControl {
 
   protected endDrag(slider: HTMLInputElement): void {
     const value = slider.valueAsNumber;
+    this.resetSlider(slider);
+    this.proposed.emit(value);
+  }
+
+  /** Also undoes a touch that turns out to be a scroll: Chromium moves the thumb as soon as a finger lands. */
+  protected resetSlider(slider: HTMLInputElement): void {
     slider.valueAsNumber = this.value();
     this.shown.set(this.value());
-    this.proposed.emit(value);
   }
 
   protected commitText(): void {

@@ -1,6 +1,7 @@
 :host {
   --gutter: 36px;
   --margin: 8px;
+  --grid: #0e3235;
   position: relative;
   display: flex;
   flex-direction: column;
@@ -44,12 +45,12 @@
   position: relative;
   flex: 1;
   margin: 0 var(--margin) 7px var(--gutter);
-  border-top: 1px solid #0e3235;
+  container-type: size;
 }
 
 /* One line a second. */
 .lane .area {
-  background: linear-gradient(to right, #0e3235 1px, transparent 0) 0 0 / calc(100% / var(--seconds)) 100%;
+  background: linear-gradient(to right, var(--grid) 1px, transparent 0) 0 0 / calc(100% / var(--seconds)) 100%;
 }
 
 .loop .name {
@@ -63,35 +64,51 @@
 
 .loop .area {
   margin: 0 16px 20px var(--gutter);
-  border: 0;
-  outline: 1px solid #0e3235;
-}
-
-.zero {
-  position: absolute;
-  width: 100%;
-  border-top: 1px solid #3f6c69;
-}
-
-.zero.upright {
-  width: 0;
-  height: 100%;
-  border-left: 1px solid #3f6c69;
 }
 
 .tick {
   position: absolute;
-  right: calc(100% + 4px);
-  translate: 0 50%;
+  width: 100%;
+  height: 1px;
+  margin: 0 0 -0.5px;
+  background: var(--grid);
   color: var(--muted);
   font-size: 11px;
   font-variant-numeric: tabular-nums;
 }
 
-.tick.below {
+.tick.zero {
+  background: #3f6c69;
+}
+
+.tick span {
+  position: absolute;
+  right: calc(100% + 4px);
+  translate: 0 -50%;
+}
+
+.tick.upright {
+  width: 1px;
+  height: 100%;
+  margin: 0 0 0 -0.5px;
+}
+
+.tick.upright span {
   top: calc(100% + 4px);
   right: auto;
   translate: -50% 0;
+}
+
+@container (max-height: 55px) {
+  .tick.inner {
+    display: none;
+  }
+}
+
+@container (max-height: 100px) {
+  .tick.quarter {
+    display: none;
+  }
 }
 
 .canvases {

@@ -5,13 +5,15 @@
         {{ loop.y.name }} <span>{{ loop.y.unit }}</span>
       </p>
       <div #area class="area">
-        <i class="zero" [style.bottom.%]="loop.y.zeroPercent"></i>
-        <i class="zero upright" [style.left.%]="loop.x.zeroPercent"></i>
         @for (tick of loop.y.ticks; track $index) {
-          <span class="tick" [style.bottom.%]="tick.percent">{{ tick.label }}</span>
+          <div class="tick" [class]="tick.kind" [style.bottom.%]="tick.percent">
+            <span>{{ tick.label }}</span>
+          </div>
         }
         @for (tick of loop.x.ticks; track $index) {
-          <span class="tick below" [style.left.%]="tick.percent">{{ tick.label }}</span>
+          <div class="tick upright" [class]="tick.kind" [style.left.%]="tick.percent">
+            <span>{{ tick.label }}</span>
+          </div>
         }
       </div>
       <p class="name below" [style.color]="loop.x.colour">
@@ -31,9 +33,10 @@
         }
       </p>
       <div #area class="area" [style.--seconds]="sweepS()">
-        <i class="zero" [style.bottom.%]="lane.zeroPercent"></i>
         @for (tick of lane.ticks; track $index) {
-          <span class="tick" [style.bottom.%]="tick.percent">{{ tick.label }}</span>
+          <div class="tick" [class]="tick.kind" [style.bottom.%]="tick.percent">
+            <span>{{ tick.label }}</span>
+          </div>
         }
       </div>
     </div>

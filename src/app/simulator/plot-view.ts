@@ -24,8 +24,8 @@ interface Axis {
   readonly name: string;
   readonly unit: string;
   readonly colour: string;
-  readonly zeroPercent: number;
-  readonly ticks: readonly { readonly label: string; readonly percent: number }[];
+  /** A tick's kind decides how tall its graph must be to show it. */
+  readonly ticks: readonly { readonly label: string; readonly percent: number; readonly kind: string }[];
 }
 
 const NAMES: Readonly<Record<Channel, string>> = { pressureCmH2O: 'Pressure', flowLpm: 'Flow', volumeMl: 'Volume' };
@@ -51,9 +51,7 @@ export class PlotView {
 
   protected readonly sweepS = computed(() => this.data.preferences().sweepS);
   protected readonly lanes = computed(() => CHANNELS.map((channel) => this.axisOf(channel)));
-  protected readonly loops = computed(() =>
-    LOOPS.map(({ x, y, colour }) => ({ x: this.axisOf(x), y: this.axisOf(y), colour: COLOURS[colour] })),
-  );
+  protected readonly loops = computed(() => LOOPS.map(({ x, y }) => ({ x: this.axisOf(x), y: this.axisOf(y) })));
 
   constructor() {
     const observer = new ResizeObserver(([{ contentRect }]) => {
@@ -93,10 +91,14 @@ export class PlotView {
   private axisOf(channel: Channel): Axis {
     const scale = this.scales()[channel];
     const unit = { pressureCmH2O: 'cmH₂O', flowLpm: 'L/min', volumeMl: this.data.volumeUnit() }[channel];
-    const ticks = [...new Set([scale.min, 0, scale.max])].map((value) => ({
+    const { min, max } = scale;
+    const isSymmetric = min === -max;
+    const values = isSymmetric ? [min, min / 2, 0, max / 2, max] : [...new Set([min, 0, max / 2, max])];
+    const ticks = values.map((value) => ({
       label: String(unit === 'L' ? value / 1000 : value).replace('-', '−'),
       percent: 100 * shareOf(scale, value),
+      kind: value === 0 ? 'zero' : Math.abs(value) === max ? 'end' : isSymmetric ? 'quarter' : 'inner',
     }));
-    return { name: NAMES[channel], unit, colour: COLOURS[channel], zeroPercent: 100 * shareOf(scale, 0), ticks };
+    return { name: NAMES[channel], unit, colour: COLOURS[channel], ticks };
   }
 }

@@ -14,8 +14,8 @@ main.wide {
   grid-template:
     'bar alarms' auto
     'plot panels' minmax(120px, 1fr)
-    'readings panels' minmax(0, auto)
-    'readings holds' auto
+    'readings panels' auto
+    'readings holds' 55px
     / minmax(0, 1fr) calc(clamp(320px, 38%, 400px) + var(--ion-safe-area-right, 0px));
   height: 100%;
   padding-bottom: var(--ion-safe-area-bottom, 0px);
@@ -30,25 +30,29 @@ main.wide {
 }
 
 .heading {
+  display: -webkit-box;
   flex: 1;
-  min-width: 0;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+  overflow: hidden;
+  font-size: 0.875rem;
   line-height: 1.2;
+  overflow-wrap: anywhere;
 }
 
 .bar h1 {
-  overflow: hidden;
-  font-size: 0.9375rem;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-
-.heading p {
-  color: var(--muted);
-  font-size: 0.8125rem;
+  display: inline;
+  font-size: inherit;
 }
 
 .heading b {
+  margin-right: 3px;
   color: var(--accent);
+}
+
+/* A dot on Save while there is something to save. */
+.unsaved {
+  background: radial-gradient(circle at 35px 9px, var(--accent) 4px, transparent 4.5px);
 }
 
 .icon-button {
@@ -88,6 +92,10 @@ app-hold-bar {
 
 app-control-panels {
   grid-area: panels;
+}
+
+.wide app-monitor-strip {
+  padding-bottom: 4px;
 }
 
 .wide app-plot-view,

@@ -1,22 +1,25 @@
 @if (current.session(); as session) {
-  <main [class.wide]="isWide()" [style.--sheet-share]="sheetShare() < workingShare ? sheetShare() : workingShare">
+  <main [class.wide]="isWide()" [style.--sheet-share]="reservedShare()">
     <div class="bar">
       <button type="button" class="icon-button" aria-label="Back" (click)="navigation.back()">
         <app-icon [icon]="icons.chevronBack" />
       </button>
       <div class="heading">
-        <h1 dir="auto">{{ session.title() }}</h1>
-        <p>
-          <b>{{ modeLabel(session.settings().mode) }}</b>
-          @if (session.hasUnsavedChanges()) {
-            · unsaved
-          }
-        </p>
+        <b>{{ modeLabel(session.settings().mode) }}</b>&ngsp;
+        <h1>
+          <bdi>{{ session.title() }}</bdi>
+        </h1>
       </div>
       <button type="button" class="toggle" (click)="showsLoops.set(!showsLoops())">
         <span>{{ showsLoops() ? 'Waves' : 'Loops' }}</span>
       </button>
-      <button type="button" class="icon-button" aria-label="Save" (click)="current.save(session)">
+      <button
+        type="button"
+        class="icon-button"
+        aria-label="Save"
+        [class.unsaved]="session.hasUnsavedChanges()"
+        (click)="current.save(session)"
+      >
         <app-icon [icon]="icons.saveOutline" />
       </button>
       <button type="button" class="icon-button" aria-label="Menu" aria-haspopup="dialog" (click)="showMenu(session)">

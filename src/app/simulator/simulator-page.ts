@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, ChangeDetectorRef, Component, DestroyRef, inject, signal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  ChangeDetectorRef,
+  Component,
+  computed,
+  DestroyRef,
+  inject,
+  signal,
+} from '@angular/core';
 import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import { Router } from '@angular/router';
 import { chevronBack, ellipsisVertical, saveOutline } from 'ionicons/icons';
@@ -45,7 +53,8 @@ export class SimulatorPage {
   protected readonly showsLoops = signal(false);
   protected readonly panel = signal<Panel>('ventilator');
   protected readonly sheetShare = signal(WORKING_SHARE);
-  protected readonly workingShare = WORKING_SHARE;
+  /** Above its working height the sheet covers the traces instead of squeezing them. */
+  protected readonly reservedShare = computed(() => Math.min(this.sheetShare(), WORKING_SHARE));
   protected readonly isWide = toSignal(fromEvent(this.wideQuery, 'change').pipe(map(() => this.wideQuery.matches)), {
     initialValue: this.wideQuery.matches,
   });
