@@ -64,6 +64,7 @@ test('the traces and loops agree with their axes, also after rotation', async ({
     }
   };
   await app.run(9);
+  await expectPeaks([25, 60, 500]);
   await app.button('Pause').click();
   await expectPeaks([25, 60, 500]);
   await page.setViewportSize({ width: 844, height: 390 });

@@ -44,7 +44,7 @@ export function shareOf(scale: Scale, value: number): number {
   return (value - scale.min) / (scale.max - scale.min);
 }
 
-export const RESTING_SCALES: Scales = {
+const RESTING_SCALES: Scales = {
   pressureCmH2O: scaleFor('pressureCmH2O', 0, 0),
   flowLpm: scaleFor('flowLpm', 0, 0),
   volumeMl: scaleFor('volumeMl', 0, 0),

@@ -21,7 +21,7 @@ export const ALARMS = {
 
 export type AlarmId = keyof typeof ALARMS;
 
-export const ALARM_IDS = Object.keys(ALARMS) as readonly AlarmId[];
+const ALARM_IDS = Object.keys(ALARMS) as readonly AlarmId[];
 
 export class Alarms {
   /** Highest priority first. Replaced, never changed in place. */

@@ -45,7 +45,7 @@ export function modeLabel(mode: Mode): string {
   return formatSetting('mode', mode, 'mL');
 }
 
-export function rangeMessage(quantity: Quantity, volumeUnit: VolumeUnit): string {
+function rangeMessage(quantity: Quantity, volumeUnit: VolumeUnit): string {
   const { label, min, max, isFraction } = quantity;
   const range = `${formatNumber(quantity, min, volumeUnit)} to ${formatQuantity(quantity, max, volumeUnit)}`;
   const asPercent = isFraction ? ` (${roundTo(min * 100, 0)} to ${roundTo(max * 100, 0)}%)` : '';

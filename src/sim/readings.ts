@@ -30,7 +30,7 @@ export const UNMEASURED: BreathReadings = {
   inspToExpRatio: null,
 };
 
-export const AUTO_PEEP_SHOWN_ABOVE_CMH2O = 1;
+const AUTO_PEEP_SHOWN_ABOVE_CMH2O = 1;
 
 interface ReadingDisplay {
   readonly label: string;

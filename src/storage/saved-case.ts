@@ -2,7 +2,7 @@ import { readGroupedSettings } from '../sim/grouped-settings';
 import type { Settings } from '../sim/settings';
 import type { CaseRecord } from './records';
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 500;
 
 export interface CaseText {

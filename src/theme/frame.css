@@ -1,6 +1,6 @@
 /* Type, and the frame that Ionic's parts put round each screen. */
 html {
-  --ion-font-family: ui-rounded, -apple-system, Roboto, system-ui, sans-serif;
+  --ion-font-family: ui-rounded, Roboto, 'Segoe UI', 'Helvetica Neue', Arial, sans-serif;
   --gutter-left: calc(20px + var(--ion-safe-area-left, 0px));
   --gutter-right: calc(20px + var(--ion-safe-area-right, 0px));
 }

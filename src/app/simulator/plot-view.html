@@ -49,7 +49,7 @@
       <p>Paused</p>
     }
     @case ('reset') {
-      <p>Simulation reset: paused at the last valid state</p>
+      <p>Simulation reset</p>
     }
   }
 </div>
