@@ -16,6 +16,9 @@ const REFILL_BELOW_S = 0.035;
  */
 export class Waveforms implements Plot {
   private readonly row = document.createElement('div');
+  // Reused, because each new animation slows the next until the garbage collector runs.
+  private readonly slide = new KeyframeEffect(this.row, null);
+  private readonly scrolling = new Animation(this.slide);
   private readonly tiles: CanvasRenderingContext2D[];
   private readonly tileWidth: number;
   private readonly pixelsPerS: number;
@@ -24,7 +27,6 @@ export class Waveforms implements Plot {
   private newestColumn = -Infinity;
   private drawnSample = -1;
   private drawnS = -Infinity;
-  private scrolling?: Animation;
 
   constructor(
     private readonly ring: SampleRing,
@@ -54,10 +56,10 @@ export class Waveforms implements Plot {
       const offset = width + this.newestColumn * this.tileWidth - edgeS * this.pixelsPerS;
       return `translateX(${Math.round(offset) / pixelRatio}px)`;
     });
-    this.scrolling?.cancel();
     this.row.style.transform = transform[1];
-    this.scrolling = this.row.animate({ transform }, (toS - fromS) * 1000);
-    // Left alone it would start a frame or two late, and the traces would stutter.
+    this.slide.setKeyframes({ transform });
+    this.slide.updateTiming({ duration: (toS - fromS) * 1000 });
+    // Unlike play(), this starts it in the present frame, so the traces do not stutter.
     this.scrolling.startTime = document.timeline.currentTime;
   }
 
