@@ -105,6 +105,34 @@ test('a blocked database says so, and a retry saves once', async ({ app, page })
   await expect(app.caseNames()).toHaveText(['Patient']);
 });
 
+test('a database that cannot open is named in the list and the dialog, and both recover', async ({
+  app,
+  page,
+  context,
+}) => {
+  // A deletion that waits for another tab's connection holds up every later open.
+  const other = await context.newPage();
+  await other.goto(`${app.release.appUrl}icon.svg`);
+  await page.goto('about:blank');
+  await other.evaluate(async () => {
+    const opening = indexedDB.open('ventilator-simulation');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    window.connection = opening.result;
+    await new Promise((resolve) => (indexedDB.deleteDatabase('ventilator-simulation').onblocked = resolve));
+  });
+  await page.bringToFront();
+  await app.goto('home/cases');
+  await expect(app.text('Your cases could not be read')).toBeVisible();
+  await app.openNewCase();
+  await app.button('Save').click();
+  await app.type('Name', 'Patient');
+  await expect(app.text('Not saved')).toBeVisible();
+  await other.close();
+  await app.submitDialog('Patient');
+  await app.back();
+  await expect(app.caseNames()).toHaveText(['Patient']);
+});
+
 test('a damaged record is listed apart, and a long list is all within reach', async ({ app, page }) => {
   await app.saveNewCase('Sound');
   const [sound] = await app.table('savedCases');

@@ -160,6 +160,18 @@ test('the sheet tucks away and comes back, and hides nothing from a screen reade
   await expect(app.text('not a recommendation')).toBeInViewport();
 });
 
+test('turning the phone upright leaves the Save dialog above the sheet', async ({ app, page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.startSignedIn();
+  await app.openRow('ARDS');
+  await app.button('Save').click();
+  await expect(app.field('Name')).toBeFocused();
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(page.locator('ion-modal.sheet app-control-panels')).toBeAttached();
+  await app.settled();
+  expect(await page.evaluate(() => document.elementFromPoint(195, 700).closest('app-save-dialog') !== null)).toBe(true);
+});
+
 test('controls keep clear of the status bar and the home bar', async ({ app, page, context }) => {
   const insets = { top: 47, bottom: 34 };
   await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });

@@ -126,6 +126,8 @@ ion-toast::part(container) {
 }
 
 ion-modal.sheet {
+  /* Under Ionic's dialogs, also when a turn of the phone presents it after one of them. */
+  z-index: 19999 !important;
   --height: 100%;
   --width: 100%;
   --border-radius: 22px;
