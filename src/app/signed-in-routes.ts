@@ -16,7 +16,7 @@ function sessionRoute(path: string, source: SessionSource): Route {
     canDeactivate: [leaveSession],
     children: [
       { path: '', component: SimulatorPage, canDeactivate: [closeDialogFirst] },
-      { path: 'summary/:logId', component: SummaryPage },
+      { path: 'summary/:logId', component: SummaryPage, canDeactivate: [closeDialogFirst] },
     ],
   };
 }

@@ -44,10 +44,11 @@ export class Loops implements Plot {
       hasNewBreath = ring.mark[ring.slot(sample)] !== NO_MARK;
     }
     this.seenEnd = ring.end;
-    for (const loop of this.loops) {
-      if (hasNewBreath) loop.startBreath(ring.breathStart(2), ring.breathStart(1));
-      loop.extend();
+    if (hasNewBreath) {
+      const [previousStart, currentStart] = [ring.breathStart(2), ring.breathStart(1)];
+      for (const loop of this.loops) loop.startBreath(previousStart, currentStart);
     }
+    for (const loop of this.loops) loop.extend();
   }
 }
 

@@ -12,6 +12,7 @@
   --danger: #b3261e;
 
   --mint: #7be8c4;
+  --on-mint: #04282a;
   --on-bar: #eaf8f4;
   --on-bar-muted: #a5c8c2;
   --alarm-high: #c81e24;
@@ -29,8 +30,8 @@
     --outline: #5f8d88;
     --ink: #eaf8f4;
     --muted: #a5c8c2;
-    --accent: #7be8c4;
-    --on-accent: #04282a;
+    --accent: var(--mint);
+    --on-accent: var(--on-mint);
     --danger: #ffb0a8;
   }
 }
@@ -47,7 +48,7 @@
   --ink: var(--on-bar);
   --muted: var(--on-bar-muted);
   --accent: var(--mint);
-  --on-accent: #04282a;
+  --on-accent: var(--on-mint);
   --danger: #ffb0a8;
 }
 

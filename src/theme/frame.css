@@ -30,7 +30,7 @@ dd {
 /* A screen's header. It paints the status bar's area too. */
 .bar {
   --accent: var(--mint);
-  --on-accent: #04282a;
+  --on-accent: var(--on-mint);
   display: flex;
   flex: none;
   align-items: center;
@@ -114,7 +114,7 @@ ion-action-sheet.md {
 ion-toast {
   --background: var(--mint);
   --border-radius: 22px;
-  --color: #04282a;
+  --color: var(--on-mint);
   font-weight: 600;
   overflow-wrap: anywhere;
 }

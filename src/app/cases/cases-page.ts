@@ -7,13 +7,11 @@ import { nameOfCopy, type DamagedCase, type SavedCase } from '../../storage/save
 import type { UserStore } from '../../storage/user-store';
 import { Dialogs, type Option } from '../shared/dialogs';
 import { Icon } from '../shared/icon';
-import { MoreRows } from '../shared/more-rows';
+import { FIRST_ROWS, MoreRows } from '../shared/more-rows';
 import { Navigation } from '../shared/navigation';
 import { UserData } from '../shared/user-data';
 import { SaveDialogOpener } from './save-dialog';
 
-/** Enough to fill a tablet; more are read as the list scrolls. */
-const PAGE_SIZE = 20;
 const DELETE = { answer: 'delete', text: 'Delete', isDestructive: true } as const;
 const ACTIONS: Option<'rename' | 'duplicate' | 'delete'>[] = [
   { answer: 'rename', text: 'Rename' },
@@ -32,7 +30,7 @@ export class CasesPage {
   private readonly data = inject(UserData);
   private readonly dialogs = inject(Dialogs);
   private readonly saveDialog = inject(SaveDialogOpener);
-  private readonly limit$ = new BehaviorSubject(PAGE_SIZE);
+  private readonly limit$ = new BehaviorSubject(FIRST_ROWS);
   private readonly dateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
 
   protected readonly navigation = inject(Navigation);

@@ -30,7 +30,6 @@ export class CurrentSession {
     (document.activeElement as HTMLElement | null)?.blur();
     const session = this.session();
     if (!session?.hasUnsavedChanges()) return true;
-    if (this.dialogs.cancelTop()) return false;
 
     const answer = await this.dialogs.ask('Save your changes?', 'This case has unsaved changes.', [
       { answer: 'save', text: 'Save' },

@@ -8,6 +8,9 @@ import {
   output,
 } from '@angular/core';
 
+/** How many rows a long list opens with: enough to fill a tablet. */
+export const FIRST_ROWS = 20;
+
 /** Stands at the end of a long list, and asks for more rows when that end comes near the screen. */
 @Component({
   selector: 'app-more-rows',

@@ -4,13 +4,10 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { chevronBack } from 'ionicons/icons';
 import { CurrentSession } from '../session/current-session';
 import { Icon } from '../shared/icon';
-import { MoreRows } from '../shared/more-rows';
+import { FIRST_ROWS, MoreRows } from '../shared/more-rows';
 import { Navigation } from '../shared/navigation';
 import { UserData } from '../shared/user-data';
 import { countEvents, formatClock, rowOf } from './summary-rows';
-
-/** Enough to fill a tablet; more are added as the list scrolls. */
-const PAGE_SIZE = 20;
 
 @Component({
   selector: 'app-summary-page',
@@ -26,7 +23,7 @@ export class SummaryPage {
   protected readonly navigation = inject(Navigation);
   protected readonly session = inject(CurrentSession).session;
   protected readonly backIcon = chevronBack;
-  protected readonly limit = signal(PAGE_SIZE);
+  protected readonly limit = signal(FIRST_ROWS);
 
   /** The running session's own log, or after a reload the stored one. */
   protected readonly log = resource({
