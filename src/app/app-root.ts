@@ -5,9 +5,9 @@ import { AnimationController } from '@ionic/angular/animation-controller';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { pageTransition } from './page-transition';
-import { Account } from './shared/account';
-import { AppState } from './shared/app-state';
-import { Navigation } from './shared/navigation';
+import { Account } from './services/account';
+import { AppState } from './services/app-state';
+import { Navigation } from './services/navigation';
 
 @Component({
   selector: 'app-root',

@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import { Router, type CanActivateFn, type CanMatchFn, type Routes } from '@angular/router';
-import { Account } from './shared/account';
+import { Account } from './services/account';
 import { SignInPage } from './sign-in/sign-in-page';
 
 const isSignedIn: CanMatchFn = () => inject(Account).user() !== null || inject(Router).parseUrl('/sign-in');

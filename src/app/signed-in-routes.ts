@@ -4,7 +4,7 @@ import { HomePage } from './home/home-page';
 import { ScenariosPage } from './scenarios/scenarios-page';
 import { leaveSession, openSession, type SessionSource } from './session/session-guards';
 import { SettingsPage } from './settings/settings-page';
-import { closeDialogFirst } from './shared/dialogs';
+import { closeDialogFirst } from './services/dialogs';
 import { SimulatorPage } from './simulator/simulator-page';
 import { SummaryPage } from './summary/summary-page';
 

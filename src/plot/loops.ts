@@ -1,4 +1,4 @@
-import { NO_MARK, type SampleRing } from '../sim/sample-ring';
+import { NO_MARK, type SampleRing } from '../sim/engine/sample-ring';
 import { addCanvas, COLOURS, LINE_WIDTH_PX, type Area, type Layout, type Plot } from './plot';
 import { shareOf, type Channel } from './scales';
 

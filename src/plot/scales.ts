@@ -1,4 +1,4 @@
-import type { SampleRing } from '../sim/sample-ring';
+import type { SampleRing } from '../sim/engine/sample-ring';
 
 export type Channel = 'pressureCmH2O' | 'flowLpm' | 'volumeMl';
 

@@ -1,4 +1,4 @@
-import { TRIGGERED_BREATH, type SampleRing } from '../sim/sample-ring';
+import { TRIGGERED_BREATH, type SampleRing } from '../sim/engine/sample-ring';
 import { addCanvas, COLOURS, type Layout, type Plot } from './plot';
 import { CHANNELS, shareOf } from './scales';
 

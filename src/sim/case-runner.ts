@@ -1,7 +1,7 @@
-import { readGroupedSettings } from './grouped-settings';
-import type { Readings } from './readings';
+import { readGroupedSettings } from './settings/grouped-settings';
+import type { Readings } from './monitor/readings';
 import { Simulation } from './simulation';
-import { SAME_INSTANT_S, STEP_S } from './time';
+import { SAME_INSTANT_S, STEP_S } from './engine/time';
 
 const MAX_RUN_S = 86_400;
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { runCase } from './case-runner';
-import { findConflict } from './conflicts';
-import { FIELD_KEYS, FIELDS, isChoiceKey } from './fields';
-import { groupSettings } from './grouped-settings';
+import { findConflict } from './settings/conflicts';
+import { FIELD_KEYS, FIELDS, isChoiceKey } from './settings/fields';
+import { groupSettings } from './settings/grouped-settings';
 import { Simulation } from './simulation';
 import { start } from './testing/run';
 

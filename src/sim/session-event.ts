@@ -1,6 +1,6 @@
-import type { AlarmId } from './alarms';
-import type { HoldKind, HoldResult } from './hold';
-import type { FieldKey, Settings } from './settings';
+import type { AlarmId } from './monitor/alarms';
+import type { HoldKind, HoldResult } from './engine/hold';
+import type { FieldKey, Settings } from './settings/settings';
 
 /** One line of a session's log. Values are raw, in the model's units, so the screen can word them later. */
 export type SessionEvent = { readonly tS: number; readonly from: string; readonly to: string } & (

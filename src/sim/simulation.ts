@@ -1,14 +1,14 @@
-import { Alarms, APNOEA_AFTER_S, SILENCE_S, type AlarmId } from './alarms';
-import { BreathCycle, NonFiniteError, type Phase } from './breath-cycle';
-import { proposeChange } from './conflicts';
-import { FIELD_KEYS, FIELDS } from './fields';
-import { findProblem } from './grouped-settings';
-import type { Hold, HoldKind } from './hold';
-import type { BreathReadings, Readings } from './readings';
-import type { SampleRing } from './sample-ring';
+import { Alarms, APNOEA_AFTER_S, SILENCE_S, type AlarmId } from './monitor/alarms';
+import { BreathCycle, NonFiniteError, type Phase } from './engine/breath-cycle';
+import { proposeChange } from './settings/conflicts';
+import { FIELD_KEYS, FIELDS } from './settings/fields';
+import { findProblem } from './settings/grouped-settings';
+import type { Hold, HoldKind } from './engine/hold';
+import type { BreathReadings, Readings } from './monitor/readings';
+import type { SampleRing } from './engine/sample-ring';
 import { alarmEvent, holdEvent, settingEvent, type SessionEvent } from './session-event';
-import type { Settings } from './settings';
-import { SAME_INSTANT_S } from './time';
+import type { Settings } from './settings/settings';
+import { SAME_INSTANT_S } from './engine/time';
 
 /** A patient on a ventilator, from rest. It has no clock: time passes only in `advance`. */
 export class Simulation {

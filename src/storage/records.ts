@@ -1,7 +1,7 @@
-import type { Sex } from '../sim/body-weight';
-import type { VolumeUnit } from '../sim/field-text';
+import type { Sex } from '../sim/settings/body-weight';
+import type { VolumeUnit } from '../sim/settings/field-text';
 import type { SessionEvent } from '../sim/session-event';
-import type { GroupedSettings } from '../sim/settings';
+import type { GroupedSettings } from '../sim/settings/settings';
 
 // Stored format version 1, described in docs/storage.md. A change here needs a tested migration.
 

@@ -1,5 +1,5 @@
-import { readGroupedSettings } from '../sim/grouped-settings';
-import type { Settings } from '../sim/settings';
+import { readGroupedSettings } from '../sim/settings/grouped-settings';
+import type { Settings } from '../sim/settings/settings';
 import type { CaseRecord } from './records';
 
 const MAX_NAME_LENGTH = 60;

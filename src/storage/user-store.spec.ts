@@ -1,7 +1,7 @@
 import 'fake-indexeddb/auto';
 import { Dexie } from 'dexie';
 import { afterEach, beforeEach, expect, it } from 'vitest';
-import { NEW_CASE } from '../sim/fields';
+import { NEW_CASE } from '../sim/settings/fields';
 import { Database } from './database';
 import { nameOfCopy } from './saved-case';
 import version1 from './testing/version-1.json';

@@ -1,5 +1,5 @@
 import { Dexie } from 'dexie';
-import { groupSettings } from '../sim/grouped-settings';
+import { groupSettings } from '../sim/settings/grouped-settings';
 import type { Database } from './database';
 import { DEFAULT_PREFERENCES, type CaseRecord, type LogRecord, type Preferences } from './records';
 import { nameProblem, notesProblem, readCase, type CaseDraft, type DamagedCase, type SavedCase } from './saved-case';

@@ -1,4 +1,4 @@
-/* The look is described in LOOK.md. */
+/* The look is described in docs/look.md. */
 :root {
   --bar: #0b4145;
   --ground: #edf7f4;

@@ -4,9 +4,9 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonModalToken } from '@ionic/angular/ion-modal-token';
 import { ModalController } from '@ionic/angular/modal-controller';
 import { lengthOf, MAX_NOTES_LENGTH, nameProblem, notesProblem, type CaseText } from '../../storage/saved-case';
-import { Dialogs, FORCED } from '../shared/dialogs';
-import { InlineError } from '../shared/inline-error';
-import { problemOf, ruleValidator } from '../shared/rule-validator';
+import { Dialogs, FORCED } from '../services/dialogs';
+import { InlineError } from '../widgets/inline-error';
+import { problemOf, ruleValidator } from '../widgets/rule-validator';
 
 const SAVED = 'saved';
 

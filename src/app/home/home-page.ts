@@ -3,7 +3,7 @@ import { IonTabBar } from '@ionic/angular/ion-tab-bar';
 import { IonTabButton } from '@ionic/angular/ion-tab-button';
 import { IonTabs } from '@ionic/angular/ion-tabs';
 import { bookmarks, options, pulse } from 'ionicons/icons';
-import { Icon } from '../shared/icon';
+import { Icon } from '../widgets/icon';
 
 @Component({
   selector: 'app-home-page',

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
-import { modeLabel } from '../../sim/field-text';
-import { SCENARIOS, type Difficulty } from '../../sim/scenarios';
-import { Navigation } from '../shared/navigation';
+import { modeLabel } from '../../sim/settings/field-text';
+import { SCENARIOS, type Difficulty } from '../../sim/scenarios/scenarios';
+import { Navigation } from '../services/navigation';
 
 @Component({
   selector: 'app-scenarios-page',

@@ -1,7 +1,7 @@
 import { inject, Injectable, linkedSignal } from '@angular/core';
 import { SaveDialogOpener } from '../cases/save-dialog';
-import { Dialogs } from '../shared/dialogs';
-import { UserData } from '../shared/user-data';
+import { Dialogs } from '../services/dialogs';
+import { UserData } from '../services/user-data';
 import type { Session } from './session';
 
 /** The session that the Simulator and the summary show, and the questions asked about it. */

@@ -1,4 +1,4 @@
-import { STEP_S } from '../../sim/time';
+import { STEP_S } from '../../sim/engine/time';
 
 /** After a stall the simulation carries on from where it was, instead of racing to catch up. */
 const MAX_FRAME_S = 0.25;

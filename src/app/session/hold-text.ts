@@ -1,5 +1,5 @@
-import type { HoldKind, HoldResult } from '../../sim/hold';
-import { formatReading } from '../../sim/readings';
+import type { HoldKind, HoldResult } from '../../sim/engine/hold';
+import { formatReading } from '../../sim/monitor/readings';
 
 export const HOLD_NAMES: Readonly<Record<HoldKind, string>> = {
   inspiratory: 'Inspiratory hold',

@@ -1,11 +1,11 @@
 import { inject } from '@angular/core';
 import { Router, type CanActivateFn, type CanDeactivateFn } from '@angular/router';
-import { NEW_CASE } from '../../sim/fields';
-import { findScenario } from '../../sim/scenarios';
+import { NEW_CASE } from '../../sim/settings/fields';
+import { findScenario } from '../../sim/scenarios/scenarios';
 import type { CaseDraft } from '../../storage/saved-case';
 import type { UserStore } from '../../storage/user-store';
-import { Dialogs } from '../shared/dialogs';
-import { UserData } from '../shared/user-data';
+import { Dialogs } from '../services/dialogs';
+import { UserData } from '../services/user-data';
 import { CurrentSession } from './current-session';
 import { Session } from './session';
 

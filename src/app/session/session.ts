@@ -1,10 +1,10 @@
 import { computed, signal, type Signal, type WritableSignal } from '@angular/core';
-import { FIELD_KEYS } from '../../sim/fields';
-import type { HoldKind } from '../../sim/hold';
-import type { SampleRing } from '../../sim/sample-ring';
-import { findScenario, type Scenario } from '../../sim/scenarios';
+import { FIELD_KEYS } from '../../sim/settings/fields';
+import type { HoldKind } from '../../sim/engine/hold';
+import type { SampleRing } from '../../sim/engine/sample-ring';
+import { findScenario, type Scenario } from '../../sim/scenarios/scenarios';
 import type { SessionEvent } from '../../sim/session-event';
-import type { Settings } from '../../sim/settings';
+import type { Settings } from '../../sim/settings/settings';
 import { Simulation } from '../../sim/simulation';
 import type { CaseDraft, CaseText } from '../../storage/saved-case';
 import type { SessionLog, UserStore } from '../../storage/user-store';

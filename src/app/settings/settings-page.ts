@@ -1,14 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
-import { HEIGHT, idealBodyWeightKg, type Sex } from '../../sim/body-weight';
-import type { VolumeUnit } from '../../sim/field-text';
-import type { Choice } from '../../sim/fields';
+import { HEIGHT, idealBodyWeightKg, type Sex } from '../../sim/settings/body-weight';
+import type { VolumeUnit } from '../../sim/settings/field-text';
+import type { Choice } from '../../sim/settings/fields';
 import { SWEEPS_S, type Preferences } from '../../storage/records';
-import { Account } from '../shared/account';
-import { ChoiceGroup } from '../shared/choice-group';
-import { Dialogs } from '../shared/dialogs';
-import { NumberControl } from '../shared/number-control';
-import { UserData } from '../shared/user-data';
+import { Account } from '../services/account';
+import { ChoiceGroup } from '../widgets/choice-group';
+import { Dialogs } from '../services/dialogs';
+import { NumberControl } from '../widgets/number-control';
+import { UserData } from '../services/user-data';
 
 @Component({
   selector: 'app-settings-page',

@@ -10,9 +10,9 @@ import {
 import { FormControl, FormGroup, ReactiveFormsModule } from '@angular/forms';
 import { isValidEmail, normaliseEmail, readCode } from '../../auth/email';
 import { INVALID_EMAIL } from '../../auth/failure-message';
-import { Account } from '../shared/account';
-import { InlineError } from '../shared/inline-error';
-import { problemOf, ruleValidator } from '../shared/rule-validator';
+import { Account } from '../services/account';
+import { InlineError } from '../widgets/inline-error';
+import { problemOf, ruleValidator } from '../widgets/rule-validator';
 
 @Component({
   selector: 'app-sign-in-page',

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input } from '@angular/core';
 import { notifications, notificationsOff } from 'ionicons/icons';
-import { ALARMS, SILENCE_S, type Priority } from '../../sim/alarms';
+import { ALARMS, SILENCE_S, type Priority } from '../../sim/monitor/alarms';
 import type { Session } from '../session/session';
-import { Icon } from '../shared/icon';
+import { Icon } from '../widgets/icon';
 import { AlarmTone } from './alarm-tone';
 
 @Component({

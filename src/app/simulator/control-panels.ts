@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input, model, output } from '@angular/core';
-import { inverseRatio } from '../../sim/conflicts';
-import { formatReading } from '../../sim/readings';
+import { inverseRatio } from '../../sim/settings/conflicts';
+import { formatReading } from '../../sim/monitor/readings';
 import type { Session } from '../session/session';
 import { FieldList } from './field-list';
 

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
-import { FIELD_KEYS, FIELDS, isChoiceKey, isUsedInMode, type Choice } from '../../sim/fields';
-import { mandatoryInspTimeS } from '../../sim/modes';
-import type { ChoiceKey, FieldKey, GroupedSettings, NumberKey } from '../../sim/settings';
+import { FIELD_KEYS, FIELDS, isChoiceKey, isUsedInMode, type Choice } from '../../sim/settings/fields';
+import { mandatoryInspTimeS } from '../../sim/settings/modes';
+import type { ChoiceKey, FieldKey, GroupedSettings, NumberKey } from '../../sim/settings/settings';
 import type { Session } from '../session/session';
-import { ChoiceGroup } from '../shared/choice-group';
-import { InlineError } from '../shared/inline-error';
-import { NumberControl } from '../shared/number-control';
+import { ChoiceGroup } from '../widgets/choice-group';
+import { InlineError } from '../widgets/inline-error';
+import { NumberControl } from '../widgets/number-control';
 
 /** The controls of some groups of fields, as far as the present mode uses them. */
 @Component({

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { hourglassOutline, pause, play, stopCircleOutline } from 'ionicons/icons';
-import type { HoldKind, HoldResult, HoldState } from '../../sim/hold';
+import type { HoldKind, HoldResult, HoldState } from '../../sim/engine/hold';
 import { describeHold, HOLD_NAMES } from '../session/hold-text';
 import type { Session } from '../session/session';
-import { Icon } from '../shared/icon';
+import { Icon } from '../widgets/icon';
 
 /** The two holds, each with its result, and pause. */
 @Component({

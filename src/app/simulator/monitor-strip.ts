@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { COLOURS } from '../../plot/plot';
-import { unitOf } from '../../sim/field-text';
-import { formatReading, READINGS, type ReadingKey, type Readings } from '../../sim/readings';
-import { UserData } from '../shared/user-data';
+import { unitOf } from '../../sim/settings/field-text';
+import { formatReading, READINGS, type ReadingKey, type Readings } from '../../sim/monitor/readings';
+import { UserData } from '../services/user-data';
 
 const LABEL_COLOURS: Partial<Record<string, string>> = {
   'cmH₂O': COLOURS.pressureCmH2O,

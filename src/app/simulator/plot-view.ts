@@ -18,7 +18,7 @@ import { COLOURS, measureLayout } from '../../plot/plot';
 import { CHANNELS, ScaleTracker, shareOf, type Channel } from '../../plot/scales';
 import { Waveforms } from '../../plot/waveforms';
 import type { Session } from '../session/session';
-import { UserData } from '../shared/user-data';
+import { UserData } from '../services/user-data';
 
 interface Axis {
   readonly name: string;

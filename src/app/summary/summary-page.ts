@@ -3,10 +3,10 @@ import { ActivatedRoute } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
 import { chevronBack } from 'ionicons/icons';
 import { CurrentSession } from '../session/current-session';
-import { Icon } from '../shared/icon';
-import { FIRST_ROWS, MoreRows } from '../shared/more-rows';
-import { Navigation } from '../shared/navigation';
-import { UserData } from '../shared/user-data';
+import { Icon } from '../widgets/icon';
+import { FIRST_ROWS, MoreRows } from '../widgets/more-rows';
+import { Navigation } from '../services/navigation';
+import { UserData } from '../services/user-data';
 import { countEvents, formatClock, rowOf } from './summary-rows';
 
 @Component({

@@ -1,6 +1,6 @@
-import { ALARMS, type Priority } from '../../sim/alarms';
-import { formatSetting, type VolumeUnit } from '../../sim/field-text';
-import { FIELDS } from '../../sim/fields';
+import { ALARMS, type Priority } from '../../sim/monitor/alarms';
+import { formatSetting, type VolumeUnit } from '../../sim/settings/field-text';
+import { FIELDS } from '../../sim/settings/fields';
 import { holdResultOf, type SessionEvent } from '../../sim/session-event';
 import { describeHold, HOLD_NAMES } from '../session/hold-text';
 

@@ -1,5 +1,5 @@
-import { withChange } from '../conflicts';
-import { NEW_CASE } from '../fields';
+import { withChange } from '../settings/conflicts';
+import { NEW_CASE } from '../settings/fields';
 import { Simulation } from '../simulation';
 
 /** A simulation of New case with some changes, and a record of what it did. */

@@ -1,4 +1,4 @@
-import { ML_PER_S_PER_LPM } from './modes';
+import { ML_PER_S_PER_LPM } from '../settings/modes';
 import type { Patient } from './patient';
 
 /** About 40 s: the longest sweep, and two breaths at the lowest set rate. A power of two, for `slot`. */

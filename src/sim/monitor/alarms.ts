@@ -1,5 +1,5 @@
 import { asDisplayed, type BreathReadings } from './readings';
-import type { AlarmLimits } from './settings';
+import type { AlarmLimits } from '../settings/settings';
 
 export type Priority = 'high' | 'medium' | 'advisory';
 

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { HEIGHT, idealBodyWeightKg } from './body-weight';
 import { formatNumber, formatSetting, parseTyped, stepFrom } from './field-text';
 import { FIELD_KEYS, FIELDS, isChoiceKey } from './fields';
-import { formatReading } from './readings';
+import { formatReading } from '../monitor/readings';
 
 it.each([
   ['tidalVolumeMl', 'mL', [' 500 ', '500.0', '500,0', '500 ML', '５００', '\u00a0500', '+500', '0.5 L'], 500],

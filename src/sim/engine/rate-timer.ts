@@ -1,4 +1,4 @@
-import type { ModePlan } from './modes';
+import type { ModePlan } from '../settings/modes';
 import { LOCKOUT_S, SAME_INSTANT_S } from './time';
 
 /** SIMV waits this share of each period for a trigger before it delivers the mandatory breath itself. */

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { start } from './testing/run';
+import { start } from '../testing/run';
 
 afterEach(() => vi.restoreAllMocks());
 

@@ -2,7 +2,7 @@ import { modeLabel, roundTo } from './field-text';
 import { FIELDS, isUsedInMode } from './fields';
 import { mandatoryInspTimeS, SCHEDULES } from './modes';
 import type { Settings } from './settings';
-import { SAME_INSTANT_S } from './time';
+import { SAME_INSTANT_S } from '../engine/time';
 
 const LOW_VTE_WITHOUT_SET_VOLUME_ML = 150;
 

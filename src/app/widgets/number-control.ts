@@ -9,10 +9,10 @@ import {
   output,
 } from '@angular/core';
 import { FormControl, ReactiveFormsModule } from '@angular/forms';
-import { formatNumber, formatQuantity, parseTyped, stepFrom, unitOf } from '../../sim/field-text';
-import type { Quantity } from '../../sim/fields';
+import { formatNumber, formatQuantity, parseTyped, stepFrom, unitOf } from '../../sim/settings/field-text';
+import type { Quantity } from '../../sim/settings/fields';
 import { InlineError } from './inline-error';
-import { UserData } from './user-data';
+import { UserData } from '../services/user-data';
 
 let nextId = 0;
 

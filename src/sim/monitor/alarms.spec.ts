@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { start } from './testing/run';
+import { start } from '../testing/run';
 
 describe('apnoea', () => {
   it('is raised 20 s from the start, survives a switch to CPAP, and clears with a breath', () => {

@@ -1,6 +1,6 @@
-import { withChange } from './conflicts';
-import { NEW_CASE } from './fields';
-import type { Settings } from './settings';
+import { withChange } from '../settings/conflicts';
+import { NEW_CASE } from '../settings/fields';
+import type { Settings } from '../settings/settings';
 
 export type Difficulty = 'basic' | 'intermediate' | 'advanced';
 

@@ -1,4 +1,4 @@
-import { formatVolume, roundTo, type VolumeUnit } from './field-text';
+import { formatVolume, roundTo, type VolumeUnit } from '../settings/field-text';
 
 /** Unrounded; null until measured. */
 export interface BreathReadings {

@@ -1,11 +1,11 @@
 import { Hold, HOLD_S, type HoldResult } from './hold';
-import { planMode, type Drive, type Inspiration, type ModePlan } from './modes';
-import { Monitor } from './monitor';
+import { planMode, type Drive, type Inspiration, type ModePlan } from '../settings/modes';
+import { Monitor } from '../monitor/monitor';
 import { Patient } from './patient';
 import { RateTimer } from './rate-timer';
-import { asDisplayed } from './readings';
+import { asDisplayed } from '../monitor/readings';
 import { NO_MARK, SampleRing, TIMED_BREATH, TRIGGERED_BREATH, type Mark } from './sample-ring';
-import type { Settings } from './settings';
+import type { Settings } from '../settings/settings';
 import { SAME_INSTANT_S, STEP_S } from './time';
 
 const MAX_TRIGGERS_PER_EFFORT = 2;

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { findScenario, SCENARIOS } from './scenarios';
-import { start } from './testing/run';
+import { start } from '../testing/run';
 
 // Steady-state values from a continuous-time solver. A pair is [value, tolerance].
 const TABLE = [

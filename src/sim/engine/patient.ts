@@ -1,5 +1,5 @@
-import type { Drive } from './modes';
-import type { Settings } from './settings';
+import type { Drive } from '../settings/modes';
+import type { Settings } from '../settings/settings';
 import { SAME_INSTANT_S } from './time';
 
 /**
