@@ -5,30 +5,30 @@ test.beforeEach(({ app }) => app.startSignedIn());
 
 test('saving a scenario makes a case, saving a case updates it, and the newest comes first', async ({ app }) => {
   await app.openRow('ARDS');
-  await app.saveAs('Mine');
-  await app.saveAs('Mine', 'Saved twice');
+  await app.cases.saveAs('Mine');
+  await app.cases.saveAs('Mine', 'Saved twice');
   await app.back();
-  await app.saveNewCase('Other');
-  await expect(app.caseNames()).toHaveText(['Other', 'Mine']);
+  await app.cases.saveNewCase('Other');
+  await expect(app.cases.caseNames()).toHaveText(['Other', 'Mine']);
 
   await app.openRow('Mine');
-  await app.type('PEEP', 14);
-  await app.saveAs('Mine');
+  await app.set('Ventilator', { PEEP: 14 });
+  await app.cases.saveAs('Mine');
   await app.back();
-  await app.caseAction('Other', 'Duplicate');
-  await expect(app.caseNames()).toHaveText(['Other (copy)', 'Mine', 'Other']);
-  const mine = (await app.table('savedCases')).find(({ name }) => name === 'Mine');
+  await app.cases.caseAction('Other', 'Duplicate');
+  await expect(app.cases.caseNames()).toHaveText(['Other (copy)', 'Mine', 'Other']);
+  const mine = (await app.cases.table('savedCases')).find(({ name }) => name === 'Mine');
   expect(mine).toMatchObject({ notes: 'Saved twice', sourceScenarioId: 'ards', vent: { peepCmH2O: 14 } });
 });
 
 test('a deleted case is kept until the next start, then purged', async ({ app, page }) => {
-  await app.saveNewCase('Gone');
-  await app.caseAction('Gone', 'Delete');
+  await app.cases.saveNewCase('Gone');
+  await app.cases.caseAction('Gone', 'Delete');
   await app.answer('Delete');
   await expect(app.text('No saved cases yet')).toBeVisible();
-  expect(await app.table('savedCases')).toMatchObject([{ deleted: 1 }]);
+  expect(await app.cases.table('savedCases')).toMatchObject([{ deleted: 1 }]);
   await page.reload();
-  await expect.poll(() => app.table('savedCases')).toEqual([]);
+  await expect.poll(() => app.cases.table('savedCases')).toEqual([]);
 });
 
 test('the dialog checks its limits, and asks before dropping typed text', async ({ app, page }) => {
@@ -42,19 +42,19 @@ test('the dialog checks its limits, and asks before dropping typed text', async 
   await expect(app.text('The notes have 501 characters; the limit is 500')).toBeVisible();
   await app.settled();
 
-  for (const leave of [() => app.dialogButton('Cancel').click(), () => page.goBack(), app.androidBack]) {
+  for (const leave of [() => app.cases.dialogButton('Cancel').click(), () => page.goBack(), app.androidBack]) {
     await leave();
     await expect(app.text('Discard what you typed?')).toBeVisible();
     await app.answer('Cancel');
     await expect(app.field('Name')).toHaveValue('x'.repeat(61));
   }
-  await app.submitDialog(`  ${'🫁'.repeat(60)} `, 'x'.repeat(500));
-  expect(await app.table('savedCases')).toMatchObject([{ name: '🫁'.repeat(60) }]);
+  await app.cases.submitDialog(`  ${'🫁'.repeat(60)} `, 'x'.repeat(500));
+  expect(await app.cases.table('savedCases')).toMatchObject([{ name: '🫁'.repeat(60) }]);
 });
 
 test('markup and any script stay text everywhere', async ({ app, page }) => {
   const name = '<img src=x onerror=alert(1)><b>喘息</b> ربو &amp;';
-  await app.saveNewCase(name, '<i>notes</i>');
+  await app.cases.saveNewCase(name, '<i>notes</i>');
   await expect(app.text('<i>notes</i>')).toBeVisible();
   await app.button(`Actions for ${name}`).click();
   await expect(page.locator('ion-action-sheet')).toContainText(name);
@@ -82,9 +82,9 @@ test('a full disk keeps the dialog and its text, and a double-tapped retry saves
   await app.type('Name', 'Precious');
   await expect(app.text("Not saved. This device's storage is full")).toBeVisible();
   await expect(app.field('Notes')).toHaveValue('Long notes');
-  await app.dialogButton('Save').dblclick();
-  await expect(app.dialog()).toHaveCount(0);
-  expect(await app.table('savedCases')).toMatchObject([{ name: 'Precious', notes: 'Long notes' }]);
+  await app.cases.dialogButton('Save').dblclick();
+  await expect(app.cases.dialog()).toHaveCount(0);
+  expect(await app.cases.table('savedCases')).toMatchObject([{ name: 'Precious', notes: 'Long notes' }]);
 });
 
 test('a blocked database says so, and a retry saves once', async ({ app, page }) => {
@@ -100,9 +100,9 @@ test('a blocked database says so, and a retry saves once', async ({ app, page })
   await app.type('Name', 'Patient');
   await expect(app.text('storage is blocked or busy')).toBeVisible();
   await page.evaluate(() => (window.isReleased = true));
-  await app.submitDialog('Patient');
+  await app.cases.submitDialog('Patient');
   await app.back();
-  await expect(app.caseNames()).toHaveText(['Patient']);
+  await expect(app.cases.caseNames()).toHaveText(['Patient']);
 });
 
 test('a database that cannot open is named in the list and the dialog, and both recover', async ({
@@ -128,24 +128,24 @@ test('a database that cannot open is named in the list and the dialog, and both 
   await app.type('Name', 'Patient');
   await expect(app.text('Not saved')).toBeVisible();
   await other.close();
-  await app.submitDialog('Patient');
+  await app.cases.submitDialog('Patient');
   await app.back();
-  await expect(app.caseNames()).toHaveText(['Patient']);
+  await expect(app.cases.caseNames()).toHaveText(['Patient']);
 });
 
 test('a damaged record is listed apart, and a long list is all within reach', async ({ app, page }) => {
-  await app.saveNewCase('Sound');
-  const [sound] = await app.table('savedCases');
+  await app.cases.saveNewCase('Sound');
+  const [sound] = await app.cases.table('savedCases');
   const older = Array.from({ length: 70 }, (_, n) => ({ ...sound, id: `id${n}`, name: `Old ${n}`, updatedAt: n }));
-  await app.table('savedCases', [...older, { ...sound, id: 'bad', name: 'Broken', vent: null, updatedAt: 100 }]);
+  await app.cases.table('savedCases', [...older, { ...sound, id: 'bad', name: 'Broken', vent: null, updatedAt: 100 }]);
   await page.reload();
-  await expect(app.caseNames().nth(1)).toHaveText('Broken');
+  await expect(app.cases.caseNames().nth(1)).toHaveText('Broken');
   await expect(app.text('damaged and cannot be opened')).toHaveCount(1);
-  await app.caseAction('Broken', 'Delete');
+  await app.cases.caseAction('Broken', 'Delete');
   await app.answer('Delete');
   await expect(async () => {
-    await app.caseNames().last().scrollIntoViewIfNeeded();
-    await expect(app.caseNames()).toHaveCount(71, { timeout: 300 });
+    await app.cases.caseNames().last().scrollIntoViewIfNeeded();
+    await expect(app.cases.caseNames()).toHaveCount(71, { timeout: 300 });
   }).toPass();
 });
 
@@ -158,7 +158,7 @@ test.describe('leaving with unsaved changes', () => {
   for (const [way, leave] of Object.entries(WAYS_OUT)) {
     test(`${way} asks: cancel, discard or save`, async ({ app, page }) => {
       await app.openRow('ARDS');
-      await app.type('PEEP', 14);
+      await app.set('Ventilator', { PEEP: 14 });
       await app.openSummary();
       await leave(app);
       await app.expectSimulator();
@@ -166,7 +166,7 @@ test.describe('leaving with unsaved changes', () => {
         await leave(app);
         await app.answer('Cancel');
         await expect(page).toHaveURL(/scenario\/ards$/);
-        await expect(app.field('PEEP')).toHaveValue('14');
+        await app.expectSet('PEEP', '14');
       }
       await leave(app);
       await app.answer('Discard');
@@ -174,25 +174,25 @@ test.describe('leaving with unsaved changes', () => {
       await expect(page.locator('ion-modal')).toHaveCount(0);
 
       await app.openRow('ARDS');
-      await expect(app.field('PEEP')).toHaveValue('12');
-      await app.type('PEEP', 16);
+      await app.expectSet('PEEP', '12');
+      await app.set('Ventilator', { PEEP: 16 });
       await leave(app);
       await app.answer('Save');
-      await app.submitDialog('Higher PEEP');
+      await app.cases.submitDialog('Higher PEEP');
       await expect(app.heading('Scenarios')).toBeVisible();
-      expect(await app.table('savedCases')).toMatchObject([{ vent: { peepCmH2O: 16 } }]);
+      expect(await app.cases.table('savedCases')).toMatchObject([{ vent: { peepCmH2O: 16 } }]);
     });
   }
 
   test('going home straight from the summary asks too', async ({ app, page }) => {
     await app.openRow('ARDS');
-    await app.type('PEEP', 14);
+    await app.set('Ventilator', { PEEP: 14 });
     await app.openSummary();
     await page.evaluate(() => history.go(-2));
     await app.answer('Cancel');
     await expect(app.heading('Session summary')).toBeVisible();
     await app.back();
-    await expect(app.field('PEEP')).toHaveValue('14');
+    await app.expectSet('PEEP', '14');
   });
 
   test('double taps open one dialog and ask one question', async ({ app, page }) => {
@@ -200,9 +200,9 @@ test.describe('leaving with unsaved changes', () => {
     await app.openRow('ARDS');
     await doubleTap('Save');
     await expect(app.field('Name')).toBeFocused();
-    await expect(app.dialog()).toHaveCount(1);
-    await app.submitDialog('Once');
-    await app.type('PEEP', 14);
+    await expect(app.cases.dialog()).toHaveCount(1);
+    await app.cases.submitDialog('Once');
+    await app.set('Ventilator', { PEEP: 14 });
     await doubleTap('Back');
     await app.answer('Discard');
     await expect(page).toHaveURL(/home\/scenarios$/);
@@ -210,8 +210,8 @@ test.describe('leaving with unsaved changes', () => {
 
   test('a change that was undone does not ask', async ({ app }) => {
     await app.openRow('ARDS');
-    await app.type('PEEP', 14);
-    await app.type('PEEP', 12);
+    await app.set('Ventilator', { PEEP: 14 });
+    await app.set('Ventilator', { PEEP: 12 });
     await app.back();
     await expect(app.heading('Scenarios')).toBeVisible();
   });
@@ -219,16 +219,16 @@ test.describe('leaving with unsaved changes', () => {
 
 test.describe('another account', () => {
   test('reaches no case or log by address bar or by Back', async ({ app, page }) => {
-    await app.saveNewCase('Secret');
+    await app.cases.saveNewCase('Secret');
     await app.openRow('Secret');
     const caseUrl = page.url();
-    await app.type('PEEP', 19);
+    await app.set('Ventilator', { PEEP: 19 });
     await app.openSummary();
     const logId = page.url().split('/').at(-1);
     await app.goto('home/settings');
     await app.answer('Discard');
-    await app.signOut();
-    await app.signIn('b@example.com');
+    await app.account.signOut();
+    await app.account.signIn('b@example.com');
 
     await page.goto(caseUrl);
     await expect(app.text('not among your saved cases')).toBeVisible();
@@ -242,12 +242,12 @@ test.describe('another account', () => {
   });
 
   test('takes over a tab that was left open', async ({ app, page, context }) => {
-    await app.saveNewCase('Secret');
+    await app.cases.saveNewCase('Secret');
     await app.openRow('Secret');
     const other = new App(await context.newPage(), app.release);
     await other.goto();
-    await other.signOut();
-    await other.signIn('b@example.com');
+    await other.account.signOut();
+    await other.account.signIn('b@example.com');
     await expect(app.heading('Scenarios')).toBeVisible();
     await app.tab('My cases');
     await expect(app.text('No saved cases yet')).toBeVisible();

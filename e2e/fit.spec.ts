@@ -95,7 +95,7 @@ for (const [mode, options] of Object.entries(MODES)) {
         await app.button('Save').click();
         await expect(app.field('Name')).toBeFocused();
         await expectFit(app, 'app-save-dialog');
-        await app.submitDialog('W'.repeat(60), 'Notes '.repeat(80));
+        await app.cases.submitDialog('W'.repeat(60), 'Notes '.repeat(80));
         await app.button('Menu').click();
         await expect(app.button('Session summary')).toBeVisible();
         await expectFit(app, 'ion-action-sheet');
@@ -104,9 +104,9 @@ for (const [mode, options] of Object.entries(MODES)) {
         await expect(page.getByRole('tab', { name: 'Patient' })).toBeHidden();
         await expectFit(app, 'app-summary-page');
         await app.goto('home/cases');
-        await expect(app.caseNames()).toHaveCount(1);
+        await expect(app.cases.caseNames()).toHaveCount(1);
         await expectFit(app, 'app-cases-page');
-        await app.caseAction('W'.repeat(60), 'Delete');
+        await app.cases.caseAction('W'.repeat(60), 'Delete');
         await expect(page.getByRole('alertdialog')).toBeVisible();
         await expectFit(app, 'ion-alert');
       });
@@ -137,9 +137,9 @@ test('the whole job can be done by keyboard', async ({ app, page }) => {
   await activate(app.button('Save'));
   await expect(app.field('Name')).toBeFocused();
   await page.keyboard.type('By keyboard\n');
-  await expect(app.dialog()).toHaveCount(0);
+  await expect(app.cases.dialog()).toHaveCount(0);
   await activate(app.button('Back'));
-  await expect(app.caseNames()).toHaveText(['By keyboard']);
+  await expect(app.cases.caseNames()).toHaveText(['By keyboard']);
 });
 
 test('the sheet tucks away and comes back, and hides nothing from a screen reader', async ({ app, page }) => {
@@ -190,5 +190,5 @@ test('controls keep clear of the status bar and the home bar', async ({ app, pag
   await expectClear(app.field('Low minute ventilation limit'));
   await app.button('Save').click();
   await expect(app.field('Name')).toBeFocused();
-  await expectClear(app.dialogButton('Save'));
+  await expectClear(app.cases.dialogButton('Save'));
 });

@@ -92,9 +92,9 @@ for (const [name, reply] of Object.entries({
 test('a refused refresh returns to Sign-in, and the cases wait', async ({ app, page, supabase }) => {
   await page.clock.install();
   await app.startSignedIn();
-  await app.saveNewCase('Kept');
+  await app.cases.saveNewCase('Kept');
   await app.openRow('Kept');
-  await app.type('PEEP', 9);
+  await app.set('Ventilator', { PEEP: 9 });
   await app.button('Save').click();
   await app.field('Name').fill('Half typed');
 
@@ -103,22 +103,22 @@ test('a refused refresh returns to Sign-in, and the cases wait', async ({ app, p
   await expect(app.field('E-mail')).toBeVisible();
   await expect(page.locator('ion-modal, ion-alert, canvas')).toHaveCount(0);
   await page.clock.setSystemTime(Date.now());
-  await app.signIn('a@example.com');
+  await app.account.signIn('a@example.com');
   await app.tab('My cases');
-  await expect(app.caseNames()).toHaveText(['Kept']);
+  await expect(app.cases.caseNames()).toHaveText(['Kept']);
 });
 
 test('sign-out tells the server, for this device only', async ({ app, page, supabase }) => {
   await app.startSignedIn();
   await page.waitForLoadState('networkidle');
-  await app.signOut();
+  await app.account.signOut();
   await expect.poll(() => supabase.requests('logout')).toMatchObject([{ query: '?scope=local' }]);
 });
 
 test('sign-out works at once offline, with an expired token', async ({ app, page }) => {
   await page.route('**/auth/v1/**', (route) => route.abort());
   await app.startSignedIn('a@example.com', EXPIRED_S);
-  await app.signOut();
+  await app.account.signOut();
   await page.reload();
   await expect(app.field('E-mail')).toBeVisible();
   expect(await storedUserId(app)).toBeUndefined();
@@ -133,8 +133,8 @@ for (const [outcome, reply] of Object.entries({ granted: {}, refused: failure(40
     const requested = page.waitForRequest('**/auth/v1/token*');
     await app.startSignedIn('a@example.com', EXPIRED_S);
     const request = await requested;
-    await app.signOut();
-    await app.signIn('b@example.com');
+    await app.account.signOut();
+    await app.account.signIn('b@example.com');
     release();
     await request.response();
     await page.waitForTimeout(500);

@@ -141,7 +141,7 @@ test('the summary lists changes in order, a drag as one, and the same simulation
     /Inspiratory hold\s*Pplat 26.0, driving 20.0 cmH₂O/,
     /Driving pressure above 15\s*Advisory/,
   ];
-  await expect(app.summaryRows()).toHaveText(rows);
+  await expect(app.cases.summaryRows()).toHaveText(rows);
   await expect(page.getByRole('tab', { name: 'Ventilator' })).toHaveCount(0);
   expect(await strokesInOneBreath(app)).toBe(0);
 
@@ -152,7 +152,7 @@ test('the summary lists changes in order, a drag as one, and the same simulation
 
   await app.openSummary();
   await page.reload();
-  await expect(app.summaryRows()).toHaveText(rows);
+  await expect(app.cases.summaryRows()).toHaveText(rows);
   await expect(page.locator('app-summary-page dd').first()).toHaveText(/^0:[1-5]\d$/);
 });
 
@@ -176,7 +176,7 @@ test('a slanting touch drag moves the slider, and a swipe over it only scrolls',
   await swipe(0.2, 5, -100);
   await expect.poll(async () => (await slider.boundingBox()).y).toBeLessThan(box.y - 50);
   await app.openSummary();
-  await expect(app.summaryRows().filter({ hasText: 'Tidal volume' })).toHaveText([/500 mL → 1000 mL/]);
+  await expect(app.cases.summaryRows().filter({ hasText: 'Tidal volume' })).toHaveText([/500 mL → 1000 mL/]);
 });
 
 test('a waiting hold says so, and a second tap cancels it', async ({ app }) => {
@@ -256,5 +256,5 @@ test('preferences survive a restart, and litres show everywhere', async ({ app, 
   await expect(page.getByRole('img', { name: 'Volume waveform in L' })).toContainText('0.6');
   await expect(app.text(/\bmL\b(?!\/)/)).toHaveCount(0);
   await app.openSummary();
-  await expect(app.summaryRows()).toHaveText([/0\.500 L → 0\.450 L/]);
+  await expect(app.cases.summaryRows()).toHaveText([/0\.500 L → 0\.450 L/]);
 });

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { MOCK_CODE } from './mock-supabase';
+import { AccountSteps } from './account-steps';
+import { CaseSteps } from './case-steps';
 import { storeSession } from './release';
 
 /** The app as a user drives it. */
@@ -9,13 +10,14 @@ export class App {
     this.release = release;
   }
 
+  account = new AccountSteps(this);
+  cases = new CaseSteps(this);
+
   button = (name) => this.page.getByRole('button', { name, exact: typeof name === 'string' });
   field = (name) => this.page.getByRole('textbox', { name, exact: true });
   heading = (name) => this.page.getByRole('heading', { name, exact: true });
   text = (text) => this.page.getByText(text).filter({ visible: true });
   banner = () => this.page.locator('app-alarm-banner').getByRole('alert');
-  caseNames = () => this.page.locator('app-cases-page .title');
-  summaryRows = () => this.page.locator('app-summary-page li');
   goto = (route = '') => this.page.goto(`${this.release.appUrl}#/${route}`);
   tab = (name) => this.page.getByRole('tab', { name }).click();
   /** Needs `page.clock.install()` first. */
@@ -26,18 +28,6 @@ export class App {
     await storeSession(this.page, this.release, email, expiresInS);
     await this.goto();
     await expect(this.heading('Scenarios')).toBeVisible();
-  }
-
-  async signIn(email, code = MOCK_CODE) {
-    await this.type('E-mail', email);
-    await this.type('Code', code);
-    await expect(this.heading('Scenarios')).toBeVisible();
-  }
-
-  async signOut() {
-    await this.tab('Settings');
-    await this.button('Sign out').click();
-    await expect(this.field('E-mail')).toBeVisible();
   }
 
   async type(name, value) {
@@ -52,6 +42,10 @@ export class App {
       if (name === 'Mode' || name === 'Flow pattern') await this.button(value).click();
       else await this.type(name, value);
     }
+  }
+
+  async expectSet(name, text) {
+    await expect(this.field(name)).toHaveValue(text);
   }
 
   /** Every control of both panels, by name. */
@@ -121,55 +115,9 @@ export class App {
     await this.button('Back').click();
   }
 
-  dialog = () => this.page.locator('app-save-dialog');
-  dialogButton = (name) => this.dialog().getByRole('button', { name });
-
   async answer(name) {
     const alert = this.page.getByRole('alertdialog');
     await alert.getByRole('button', { name }).click();
     await expect(this.page.locator('ion-alert')).toHaveCount(0);
-  }
-
-  async submitDialog(name, notes) {
-    await this.field('Name').fill(name);
-    if (notes !== undefined) await this.field('Notes').fill(notes);
-    await this.dialogButton('Save').click();
-    await expect(this.dialog()).toHaveCount(0);
-  }
-
-  async saveAs(name, notes) {
-    await this.button('Save').click();
-    await this.submitDialog(name, notes);
-  }
-
-  async saveNewCase(name, notes) {
-    await this.openNewCase();
-    await this.saveAs(name, notes);
-    await this.back();
-    await expect(this.button('Menu')).toHaveCount(0);
-    await expect(this.caseNames().first()).toHaveText(name);
-  }
-
-  async caseAction(name, action) {
-    await this.button(`Actions for ${name}`).click();
-    await this.button(action).click();
-    await expect(this.page.locator('ion-action-sheet')).toHaveCount(0);
-  }
-
-  /** Stores rows in a table behind the app's back, and returns all that it then holds. */
-  table(name, rows = []) {
-    return this.page.evaluate(
-      async ([name, rows]) => {
-        const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-        const db = await result(indexedDB.open('ventilator-simulation'));
-        const store = db.transaction(name, 'readwrite').objectStore(name);
-        rows.forEach((row) => store.put(row));
-        const all = await result(store.getAll());
-        await new Promise((resolve) => (store.transaction.oncomplete = resolve));
-        db.close();
-        return all;
-      },
-      [name, rows],
-    );
   }
 }

@@ -1,13 +1,14 @@
 import { inject } from '@angular/core';
 import { Router, type CanActivateFn, type CanMatchFn, type Routes } from '@angular/router';
+import { HOME_URL, SEGMENTS, SIGN_IN_URL } from './paths';
 import { Account } from './services/account';
 import { SignInPage } from './sign-in/sign-in-page';
 
-const isSignedIn: CanMatchFn = () => inject(Account).user() !== null || inject(Router).parseUrl('/sign-in');
-const isSignedOut: CanActivateFn = () => inject(Account).user() === null || inject(Router).parseUrl('/home');
+const isSignedIn: CanMatchFn = () => inject(Account).user() !== null || inject(Router).parseUrl(SIGN_IN_URL);
+const isSignedOut: CanActivateFn = () => inject(Account).user() === null || inject(Router).parseUrl(HOME_URL);
 
 export const ROUTES: Routes = [
-  { path: 'sign-in', component: SignInPage, canActivate: [isSignedOut] },
+  { path: SEGMENTS.signIn, component: SignInPage, canActivate: [isSignedOut] },
   {
     path: '',
     // Checked on every navigation, and before the screens behind it are fetched.

@@ -1,39 +1,40 @@
 import type { Route, Routes } from '@angular/router';
 import { CasesPage } from './cases/cases-page';
 import { HomePage } from './home/home-page';
+import { SEGMENTS, simulatorPath, summaryPath, type SessionSource } from './paths';
 import { ScenariosPage } from './scenarios/scenarios-page';
-import { leaveSession, openSession, type SessionSource } from './session/session-guards';
+import { leaveSession, openSession } from './session/session-guards';
 import { SettingsPage } from './settings/settings-page';
 import { closeDialogFirst } from './services/dialogs';
 import { SimulatorPage } from './simulator/simulator-page';
 import { SummaryPage } from './summary/summary-page';
 
 /** A session spans the Simulator and its summary, so its guards stand on their parent and stay quiet between them. */
-function sessionRoute(path: string, source: SessionSource): Route {
+function sessionRoute(source: SessionSource, id?: string): Route {
   return {
-    path,
+    path: simulatorPath(source, id),
     canActivate: [openSession(source)],
     canDeactivate: [leaveSession],
     children: [
       { path: '', component: SimulatorPage, canDeactivate: [closeDialogFirst] },
-      { path: 'summary/:logId', component: SummaryPage, canDeactivate: [closeDialogFirst] },
+      { path: summaryPath(':logId'), component: SummaryPage, canDeactivate: [closeDialogFirst] },
     ],
   };
 }
 
 export const SIGNED_IN_ROUTES: Routes = [
   {
-    path: 'home',
+    path: SEGMENTS.home,
     component: HomePage,
     children: [
-      { path: 'scenarios', component: ScenariosPage },
-      { path: 'cases', component: CasesPage, canDeactivate: [closeDialogFirst] },
-      { path: 'settings', component: SettingsPage },
-      { path: '', pathMatch: 'full', redirectTo: 'scenarios' },
+      { path: SEGMENTS.scenarios, component: ScenariosPage },
+      { path: SEGMENTS.cases, component: CasesPage, canDeactivate: [closeDialogFirst] },
+      { path: SEGMENTS.settings, component: SettingsPage },
+      { path: '', pathMatch: 'full', redirectTo: SEGMENTS.scenarios },
     ],
   },
-  sessionRoute('simulator/scenario/:id', 'scenario'),
-  sessionRoute('simulator/case/:id', 'case'),
-  sessionRoute('simulator/new', 'new'),
-  { path: '**', redirectTo: 'home' },
+  sessionRoute('scenario', ':id'),
+  sessionRoute('case', ':id'),
+  sessionRoute('new'),
+  { path: '**', redirectTo: SEGMENTS.home },
 ];

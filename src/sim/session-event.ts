@@ -3,11 +3,13 @@ import type { HoldKind, HoldResult } from './engine/hold';
 import type { FieldKey, Settings } from './settings/settings';
 
 /** One line of a session's log. Values are raw, in the model's units, so the screen can word them later. */
-export type SessionEvent = { readonly tS: number; readonly from: string; readonly to: string } & (
-  | { readonly kind: 'setting'; readonly field: FieldKey }
-  | { readonly kind: 'alarm'; readonly field: AlarmId }
-  | { readonly kind: 'hold'; readonly field: HoldKind }
-);
+export type SessionEvent = { readonly tS: number; readonly from: string; readonly to: string } &
+  // An automatic change was not the user's: it follows from the change logged just before it.
+  (
+    | { readonly kind: 'setting'; readonly field: FieldKey; readonly isAutomatic?: true }
+    | { readonly kind: 'alarm'; readonly field: AlarmId }
+    | { readonly kind: 'hold'; readonly field: HoldKind }
+  );
 
 export function settingEvent(tS: number, field: FieldKey, before: Settings, after: Settings): SessionEvent {
   return { tS, kind: 'setting', field, from: String(before[field]), to: String(after[field]) };

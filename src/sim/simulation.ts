@@ -109,6 +109,12 @@ export class Simulation {
 
     this.current = proposal.settings;
     for (const key of changedKeys) this.onEvent(settingEvent(this.timeS, key, before, this.current));
+    if (!this.current.isLowVteEdited && this.current.lowVteMl !== before.lowVteMl) {
+      this.onEvent({
+        ...settingEvent(this.timeS, 'lowVteMl', before, this.current),
+        isAutomatic: true,
+      } as SessionEvent);
+    }
     if (changedKeys.some((key) => !FIELDS[key].isInert)) {
       this.cycle.configure(this.current);
       this.cycle.inspiratoryHold.result = this.cycle.expiratoryHold.result = null;

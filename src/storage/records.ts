@@ -39,4 +39,4 @@ export interface Preferences {
 
 export type PreferencesRecord = Partial<Preferences> & { readonly userId: string };
 
-export const DEFAULT_PREFERENCES: Preferences = { volumeUnit: 'mL', sweepS: 6, heightCm: 170, sex: 'male' };
+export const DEFAULT_PREFERENCES: Preferences = { volumeUnit: 'mL', sweepS: 12, heightCm: 170, sex: 'male' };

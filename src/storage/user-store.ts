@@ -67,6 +67,18 @@ export class UserStore {
     await this.db.attempt(() => this.db.preferences.upsert(this.userId, change));
   }
 
+  /** Removes all that the device holds for this user. */
+  async eraseAll(): Promise<void> {
+    const { db, userId } = this;
+    await db.attempt(() =>
+      db.transaction('rw', db.tables, async () => {
+        await db.savedCases.filter((record) => record.userId === userId).delete();
+        await db.sessionLogs.where({ userId }).delete();
+        await db.preferences.delete(userId);
+      }),
+    );
+  }
+
   private rewriteCase(id: string, rewrite: (existing: CaseRecord | null) => CaseRecord | null): Promise<void> {
     const { db } = this;
     return db.attempt(() =>

@@ -1,7 +1,7 @@
 @let cases = list();
 <header class="bar">
   <h1>My cases</h1>
-  <button type="button" class="pill filled" (click)="navigation.open('/simulator/new')">
+  <button type="button" class="pill filled" (click)="navigation.openSimulator('new')">
     <app-icon [icon]="icons.add" /> New case
   </button>
 </header>
@@ -24,7 +24,7 @@
         @for (item of cases.value; track item.id) {
           <li>
             @if (item.settings) {
-              <button type="button" class="row" (click)="navigation.open('/simulator/case/' + item.id)">
+              <button type="button" class="row" (click)="navigation.openSimulator('case', item.id)">
                 <span class="title" dir="auto">{{ item.name }}</span>
                 @if (item.notes) {
                   <span class="note notes" dir="auto">{{ item.notes }}</span>

@@ -3,6 +3,7 @@ import { IonTabBar } from '@ionic/angular/ion-tab-bar';
 import { IonTabButton } from '@ionic/angular/ion-tab-button';
 import { IonTabs } from '@ionic/angular/ion-tabs';
 import { bookmarks, options, pulse } from 'ionicons/icons';
+import { SEGMENTS } from '../paths';
 import { Icon } from '../widgets/icon';
 
 @Component({
@@ -31,8 +32,8 @@ import { Icon } from '../widgets/icon';
 })
 export class HomePage {
   protected readonly tabs = [
-    { path: 'scenarios', label: 'Scenarios', icon: pulse },
-    { path: 'cases', label: 'My cases', icon: bookmarks },
-    { path: 'settings', label: 'Settings', icon: options },
+    { path: SEGMENTS.scenarios, label: 'Scenarios', icon: pulse },
+    { path: SEGMENTS.cases, label: 'My cases', icon: bookmarks },
+    { path: SEGMENTS.settings, label: 'Settings', icon: options },
   ];
 }

@@ -15,7 +15,7 @@ import { Navigation } from '../services/navigation';
         <ul class="rows">
           @for (scenario of scenarios; track scenario.id) {
             <li>
-              <button type="button" class="row" (click)="navigation.open('/simulator/scenario/' + scenario.id)">
+              <button type="button" class="row" (click)="navigation.openSimulator('scenario', scenario.id)">
                 <span class="title">{{ scenario.title }}</span>
                 <span class="note">{{ scenario.summary }}</span>
                 <span class="tags">

@@ -4,6 +4,7 @@ import { NavigationCancel, NavigationEnd, NavigationError, NavigationSkipped, Ro
 import { App } from '@capacitor/app';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
+import { HOME_URL, parentOf, SIGN_IN_URL, simulatorUrl, summaryUrl, type SessionSource } from '../paths';
 
 /** Above Ionic's own navigation, and below its dialogs. */
 const BACK_BUTTON_PRIORITY = 1;
@@ -22,13 +23,17 @@ export class Navigation {
       if (OUTCOMES.some((outcome) => event instanceof outcome)) this.isGoingBack = false;
     });
     inject(Platform).backButton.subscribeWithPriority(BACK_BUTTON_PRIORITY, () => {
-      if (this.router.url.startsWith('/simulator/')) this.back();
-      else void App.exitApp();
+      if (parentOf(this.router.url) === null) void App.exitApp();
+      else this.back();
     });
   }
 
-  open(url: string): void {
-    void this.controller.navigateForward(url, { state: { followsParent: true } });
+  openSimulator(source: SessionSource, id?: string): void {
+    this.open(simulatorUrl(source, id));
+  }
+
+  openSummary(logId: string): void {
+    this.open(summaryUrl(this.router.url, logId));
   }
 
   back(): void {
@@ -37,16 +42,15 @@ export class Navigation {
     this.isGoingBack = true;
     const state = this.location.getState() as { followsParent?: true } | null;
     if (state?.followsParent) this.controller.back();
-    else void this.controller.navigateBack(parentOf(this.router.url), { replaceUrl: true });
+    else void this.controller.navigateBack(parentOf(this.router.url) ?? HOME_URL, { replaceUrl: true });
   }
 
   /** Drops every page that Ionic keeps alive, so that none outlives its account. */
   restart(isSignedIn: boolean): void {
-    void this.controller.navigateRoot(isSignedIn ? '/home' : '/sign-in', { replaceUrl: true });
+    void this.controller.navigateRoot(isSignedIn ? HOME_URL : SIGN_IN_URL, { replaceUrl: true });
   }
-}
 
-function parentOf(url: string): string {
-  if (url.includes('/summary/')) return url.slice(0, url.indexOf('/summary/'));
-  return url.startsWith('/simulator/scenario/') ? '/home/scenarios' : '/home/cases';
+  private open(url: string): void {
+    void this.controller.navigateForward(url, { state: { followsParent: true } });
+  }
 }

@@ -4,12 +4,11 @@ import { NEW_CASE } from '../../sim/settings/fields';
 import { findScenario } from '../../sim/scenarios/scenarios';
 import type { CaseDraft } from '../../storage/saved-case';
 import type { UserStore } from '../../storage/user-store';
+import { listUrlOf, type SessionSource } from '../paths';
 import { Dialogs } from '../services/dialogs';
 import { UserData } from '../services/user-data';
 import { CurrentSession } from './current-session';
 import { Session } from './session';
-
-export type SessionSource = 'scenario' | 'case' | 'new';
 
 export function openSession(source: SessionSource): CanActivateFn {
   return async (route) => {
@@ -25,7 +24,7 @@ export function openSession(source: SessionSource): CanActivateFn {
       return true;
     } catch (error) {
       void dialogs.toastFailure('Not opened.', error);
-      return router.parseUrl(source === 'case' ? '/home/cases' : '/home/scenarios');
+      return router.parseUrl(listUrlOf(source));
     }
   };
 }

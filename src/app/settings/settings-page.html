@@ -39,10 +39,6 @@
       </p>
     </section>
 
-    <section>
-      <h2 class="section-title">Account</h2>
-      <p class="note">Signed in as {{ account.user()?.email }}. Your cases stay on this device when you sign out.</p>
-      <button type="button" class="pill outlined" (click)="account.authenticator.signOut()">Sign out</button>
-    </section>
+    <app-account-section />
   </div>
 </ion-content>

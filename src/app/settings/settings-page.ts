@@ -4,15 +4,15 @@ import { HEIGHT, idealBodyWeightKg, type Sex } from '../../sim/settings/body-wei
 import type { VolumeUnit } from '../../sim/settings/field-text';
 import type { Choice } from '../../sim/settings/fields';
 import { SWEEPS_S, type Preferences } from '../../storage/records';
-import { Account } from '../services/account';
 import { ChoiceGroup } from '../widgets/choice-group';
 import { Dialogs } from '../services/dialogs';
 import { NumberControl } from '../widgets/number-control';
 import { UserData } from '../services/user-data';
+import { AccountSection } from './account-section';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [ChoiceGroup, IonContent, NumberControl],
+  imports: [AccountSection, ChoiceGroup, IonContent, NumberControl],
   templateUrl: './settings-page.html',
   styleUrl: './settings-page.css',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -21,7 +21,6 @@ export class SettingsPage {
   private readonly data = inject(UserData);
   private readonly dialogs = inject(Dialogs);
 
-  protected readonly account = inject(Account);
   protected readonly preferences = this.data.preferences;
   protected readonly height = HEIGHT;
   protected readonly heightError = signal<string | null>(null);

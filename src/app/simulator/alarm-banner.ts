@@ -9,9 +9,9 @@ import { AlarmTone } from './alarm-tone';
   selector: 'app-alarm-banner',
   imports: [Icon],
   template: `
-    @let leftS = session().silenceLeftS();
+    @let leftS = session().live.silenceLeftS();
     <div class="banner" [class]="priority()">
-      <p role="alert" [class.crowded]="session().alarms().length > 2">
+      <p role="alert" [class.crowded]="session().live.alarms().length > 2">
         @if (priority(); as priority) {
           <b>{{ priorityLabels[priority] }}</b> {{ text() }}
         }
@@ -22,7 +22,7 @@ import { AlarmTone } from './alarm-tone';
         <button
           type="button"
           [attr.aria-label]="leftS ? 'Silenced for ' + leftS + ' s: tap to end' : 'Silence for ' + silenceS + ' s'"
-          (click)="session().toggleSilence()"
+          (click)="session().live.toggleSilence()"
         >
           <app-icon [icon]="leftS ? icons.notificationsOff : icons.notifications" />
           {{ leftS ? leftS + ' s' : 'Silence' }}
@@ -46,7 +46,7 @@ export class AlarmBanner {
 
   private readonly alarms = computed(() =>
     this.session()
-      .alarms()
+      .live.alarms()
       .map((id) => ALARMS[id]),
   );
   protected readonly priority = computed(() => this.alarms().at(0)?.priority);
@@ -58,7 +58,7 @@ export class AlarmBanner {
 
   private readonly audiblePriority = computed(() => {
     const priority = this.priority();
-    const isAudible = this.session().isRunning() && this.session().silenceLeftS() === 0;
+    const isAudible = this.session().live.isRunning() && this.session().live.silenceLeftS() === 0;
     return isAudible && priority !== 'advisory' ? priority : undefined;
   });
 

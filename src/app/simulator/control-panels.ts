@@ -24,7 +24,7 @@ export class ControlPanels {
   ] as const;
 
   protected readonly inverseRatioText = computed(() => {
-    const ratio = inverseRatio(this.session().settings());
+    const ratio = inverseRatio(this.session().live.settings());
     return ratio === null ? null : formatReading('inspToExpRatio', ratio);
   });
 }

@@ -12,7 +12,7 @@ import { NumberControl } from '../widgets/number-control';
   selector: 'app-field-list',
   imports: [ChoiceGroup, InlineError, NumberControl],
   template: `
-    @let settings = session().settings();
+    @let settings = session().live.settings();
     @for (key of keys(); track key) {
       @let error = refusal()?.key === key ? refusal()!.message : null;
       @if (isChoiceKey(key)) {
@@ -69,20 +69,20 @@ export class FieldList {
   protected readonly fields = FIELDS;
   protected readonly isChoiceKey = isChoiceKey;
   protected readonly keys = computed(() => {
-    const { mode } = this.session().settings();
+    const { mode } = this.session().live.settings();
     return FIELD_KEYS.filter((key) => this.groups().includes(FIELDS[key].group) && isUsedInMode(key, mode));
   });
 
   /** Any change that goes through makes the last refusal out of date. */
   protected readonly refusal = linkedSignal<unknown, { key: FieldKey; message: string } | null>({
-    source: () => this.session().settings(),
+    source: () => this.session().live.settings(),
     computation: () => null,
   });
 
   protected readonly hints: Partial<Record<NumberKey, (value: number) => string>> = {
-    tidalVolumeMl: (volumeMl) => `${(volumeMl / this.session().settings().ibwKg).toFixed(1)} mL/kg IBW`,
+    tidalVolumeMl: (volumeMl) => `${(volumeMl / this.session().live.settings().ibwKg).toFixed(1)} mL/kg IBW`,
     peakFlowLpm: (peakFlowLpm) =>
-      `Ti ${mandatoryInspTimeS({ ...this.session().settings(), peakFlowLpm }).toFixed(2)} s`,
+      `Ti ${mandatoryInspTimeS({ ...this.session().live.settings(), peakFlowLpm }).toFixed(2)} s`,
     cycleOffPercent: () => 'of peak flow',
     muscleAmplitudeCmH2O: () => '0 is a passive patient',
     inspTimeFraction: () => "of the patient's cycle",
@@ -93,7 +93,7 @@ export class FieldList {
   }
 
   protected change(key: FieldKey, value: number | string): void {
-    const message = this.session().change({ [key]: value });
+    const message = this.session().live.change({ [key]: value });
     this.refusal.set(message === null ? null : { key, message });
   }
 }

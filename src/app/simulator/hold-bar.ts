@@ -10,9 +10,9 @@ import { Icon } from '../widgets/icon';
   selector: 'app-hold-bar',
   imports: [Icon],
   template: `
-    @for (hold of session().holds; track hold.kind) {
+    @for (hold of session().live.holds; track hold.kind) {
       @let isIdle = hold.state() === 'idle';
-      <button type="button" class="hold" [attr.aria-pressed]="!isIdle" (click)="session().toggleHold(hold.kind)">
+      <button type="button" class="hold" [attr.aria-pressed]="!isIdle" (click)="session().live.toggleHold(hold.kind)">
         <span class="name">
           <app-icon [icon]="isIdle ? icons.stopCircleOutline : icons.hourglassOutline" />
           {{ names[hold.kind] }}
@@ -20,13 +20,13 @@ import { Icon } from '../widgets/icon';
         <span class="status" aria-live="polite">{{ statusOf(hold.kind, hold.state(), hold.result()) }}</span>
       </button>
     }
-    @let isRunning = session().runState() === 'running';
+    @let isRunning = session().live.runState() === 'running';
     <button
       type="button"
       class="icon-button"
       [class.resume]="!isRunning"
       [attr.aria-label]="isRunning ? 'Pause' : 'Resume'"
-      (click)="session().setRunState(isRunning ? 'paused' : 'running')"
+      (click)="session().live.setRunState(isRunning ? 'paused' : 'running')"
     >
       <app-icon [icon]="isRunning ? icons.pause : icons.play" />
     </button>

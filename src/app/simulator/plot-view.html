@@ -44,7 +44,7 @@
 }
 <div #canvases class="canvases" aria-hidden="true"></div>
 <div class="state" role="status">
-  @switch (session().runState()) {
+  @switch (session().live.runState()) {
     @case ('paused') {
       <p>Paused</p>
     }

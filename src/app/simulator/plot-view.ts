@@ -46,7 +46,7 @@ export class PlotView {
   private readonly canvasHost = viewChild.required<ElementRef<HTMLElement>>('canvases');
   private readonly areas = viewChildren<ElementRef<HTMLElement>>('area');
   private readonly size = signal('');
-  private readonly tracker = computed(() => new ScaleTracker(this.session().samples));
+  private readonly tracker = computed(() => new ScaleTracker(this.session().live.samples));
   private readonly scales = linkedSignal(() => this.tracker().update());
 
   protected readonly sweepS = computed(() => this.data.preferences().sweepS);
@@ -69,21 +69,21 @@ export class PlotView {
       const areas = this.areas().map((area) => area.nativeElement);
       const layout = measureLayout(this.canvasHost().nativeElement, areas, scales);
       const plot = this.showsLoops()
-        ? new Loops(session.samples, layout)
-        : new Waveforms(session.samples, layout, this.sweepS());
+        ? new Loops(session.live.samples, layout)
+        : new Waveforms(session.live.samples, layout, this.sweepS());
 
       const draw = (): void => {
         const needed = tracker.update();
         // New scales bring this effect round again, with new axes and a new plot.
         if (needed !== scales) this.scales.set(needed);
-        else plot.draw(session.displayTimeS, session.isRunning());
+        else plot.draw(session.live.displayTimeS, session.live.isRunning());
       };
       // A pause must stop the scrolling.
-      session.runState();
+      session.live.runState();
       untracked(draw);
-      session.onFrame = draw;
+      session.live.onFrame = draw;
       onCleanup(() => {
-        if (session.onFrame === draw) session.onFrame = null;
+        if (session.live.onFrame === draw) session.live.onFrame = null;
       });
     });
   }

@@ -5,7 +5,7 @@
         <app-icon [icon]="icons.chevronBack" />
       </button>
       <div class="heading">
-        <b>{{ modeLabel(session.settings().mode) }}</b>&ngsp;
+        <b>{{ modeLabel(session.live.settings().mode) }}</b>&ngsp;
         <h1>
           <bdi>{{ session.title() }}</bdi>
         </h1>
@@ -28,7 +28,7 @@
     </div>
     <app-alarm-banner [session]="session" />
     <app-plot-view [session]="session" [showsLoops]="showsLoops()" />
-    <app-monitor-strip [readings]="session.readings()" />
+    <app-monitor-strip [readings]="session.live.readings()" />
     <app-hold-bar [session]="session" />
     @if (isWide()) {
       <app-control-panels [session]="session" [(panel)]="panel" />

@@ -8,7 +8,6 @@ import {
   signal,
 } from '@angular/core';
 import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
-import { Router } from '@angular/router';
 import { chevronBack, ellipsisVertical, saveOutline } from 'ionicons/icons';
 import { fromEvent, map } from 'rxjs';
 import { modeLabel } from '../../sim/settings/field-text';
@@ -38,7 +37,6 @@ const WIDE_SCREEN = '(orientation: landscape) and (min-width: 640px)';
 })
 export class SimulatorPage {
   private readonly dialogs = inject(Dialogs);
-  private readonly router = inject(Router);
   private readonly changeDetector = inject(ChangeDetectorRef);
   private readonly wideQuery = matchMedia(WIDE_SCREEN);
   private shownSession: Session | null = null;
@@ -60,22 +58,22 @@ export class SimulatorPage {
   });
 
   constructor() {
-    inject(DestroyRef).onDestroy(() => this.shownSession?.setOnScreen(false));
+    inject(DestroyRef).onDestroy(() => this.shownSession?.live.setOnScreen(false));
     const { wentToBackground$ } = inject(AppState);
     wentToBackground$.pipe(takeUntilDestroyed()).subscribe(() => {
       const session = this.current.session();
-      if (session?.runState() === 'running') session.setRunState('paused');
+      if (session?.live.runState() === 'running') session.live.setRunState('paused');
     });
   }
 
   ionViewWillEnter(): void {
     this.shownSession = this.current.session();
-    this.shownSession?.setOnScreen(true);
+    this.shownSession?.live.setOnScreen(true);
     this.isOnScreen.set(true);
   }
 
   ionViewWillLeave(): void {
-    this.shownSession?.setOnScreen(false);
+    this.shownSession?.live.setOnScreen(false);
     this.isOnScreen.set(false);
     // Ionic has already detached this page, so nothing else would close the sheet and stop the tone.
     this.changeDetector.detectChanges();
@@ -87,6 +85,6 @@ export class SimulatorPage {
 
   protected async showMenu(session: Session): Promise<void> {
     const choice = await this.dialogs.menu(session.title(), [{ answer: 'summary', text: 'Session summary' }]);
-    if (choice) this.navigation.open(`${this.router.url}/summary/${session.logId}`);
+    if (choice) this.navigation.openSummary(session.logId);
   }
 }

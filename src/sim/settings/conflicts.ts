@@ -1,7 +1,7 @@
 import { modeLabel, roundTo } from './field-text';
 import { FIELDS, isUsedInMode } from './fields';
 import { mandatoryInspTimeS, SCHEDULES } from './modes';
-import type { Settings } from './settings';
+import type { Change, Settings } from './settings';
 import { SAME_INSTANT_S } from '../engine/time';
 
 const LOW_VTE_WITHOUT_SET_VOLUME_ML = 150;
@@ -9,18 +9,17 @@ const LOW_VTE_WITHOUT_SET_VOLUME_ML = 150;
 export type ChangeResult = { readonly settings: Settings } | { readonly refusal: string };
 
 /** Checks a change on the settings that would result from it. */
-export function proposeChange(current: Settings, change: Partial<Settings>): ChangeResult {
+export function proposeChange(current: Settings, change: Change): ChangeResult {
   const settings = withChange(current, change);
   const conflict = findConflict(settings);
   if (conflict === null) return { settings };
   return { refusal: settings.mode === current.mode ? conflict : `${conflict} ${wayToReachMode(current, settings)}` };
 }
 
-/** Applies a change unchecked. A low-Vte limit that stands at its default moves with the default. */
-export function withChange(current: Settings, change: Partial<Settings>): Settings {
-  const next = { ...current, ...change };
-  const followsDefault = !('lowVteMl' in change) && current.lowVteMl === defaultLowVteMl(current);
-  return followsDefault ? { ...next, lowVteMl: defaultLowVteMl(next) } : next;
+/** Applies a change unchecked. The low-Vte limit follows its default until a change sets it. */
+export function withChange(current: Settings, change: Change): Settings {
+  const next = { ...current, ...change, isLowVteEdited: current.isLowVteEdited || 'lowVteMl' in change };
+  return next.isLowVteEdited ? next : { ...next, lowVteMl: defaultLowVteMl(next) };
 }
 
 export function findConflict(settings: Settings): string | null {
@@ -45,7 +44,7 @@ export function inverseRatio(settings: Settings): number | null {
   return inspTimeS > expTimeS + SAME_INSTANT_S ? inspTimeS / expTimeS : null;
 }
 
-function defaultLowVteMl({ mode, tidalVolumeMl }: Settings): number {
+export function defaultLowVteMl({ mode, tidalVolumeMl }: Settings): number {
   return isUsedInMode('tidalVolumeMl', mode) ? Math.round(tidalVolumeMl / 2) : LOW_VTE_WITHOUT_SET_VOLUME_ML;
 }
 

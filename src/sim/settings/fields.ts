@@ -150,7 +150,12 @@ export function isUsedInMode(key: FieldKey, mode: Mode): boolean {
 
 /** Builds settings field by field. The caller answers for each value's type. */
 export function settingsFrom(valueOf: (key: FieldKey) => unknown): Settings {
-  return Object.fromEntries(FIELD_KEYS.map((key) => [key, valueOf(key)])) as unknown as Settings;
+  const values = Object.fromEntries(FIELD_KEYS.map((key) => [key, valueOf(key)]));
+  return { ...values, isLowVteEdited: false } as Settings;
+}
+
+export function isSameSettings(a: Settings, b: Settings): boolean {
+  return a.isLowVteEdited === b.isLowVteEdited && FIELD_KEYS.every((key) => a[key] === b[key]);
 }
 
 export const NEW_CASE = settingsFrom((key) => FIELDS[key].initial);

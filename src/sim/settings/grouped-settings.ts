@@ -1,13 +1,13 @@
-import { findConflict } from './conflicts';
+import { defaultLowVteMl, findConflict } from './conflicts';
 import { FIELD_KEYS, FIELDS, isChoiceKey, settingsFrom } from './fields';
 import type { FieldKey, GroupedSettings, Settings } from './settings';
 
 export function groupSettings(settings: Settings): GroupedSettings {
-  const grouped: Record<keyof GroupedSettings, Partial<Record<FieldKey, unknown>>> = {
+  const grouped: Record<keyof GroupedSettings, Partial<Record<keyof Settings, unknown>>> = {
     lung: {},
     effort: {},
     vent: {},
-    alarmLimits: {},
+    alarmLimits: { isLowVteEdited: settings.isLowVteEdited },
   };
   for (const key of FIELD_KEYS) grouped[FIELDS[key].group][key] = settings[key];
   return grouped as GroupedSettings;
@@ -19,7 +19,9 @@ export function readGroupedSettings(source: unknown): Settings {
   const settings = settingsFrom((key) => groups?.[FIELDS[key].group]?.[key]);
   const problem = findProblem(settings);
   if (problem !== null) throw new Error(problem);
-  return settings;
+  // Format version 1 and files of cases have no flag: there, a limit at its default counts as unedited.
+  const isFlagged = groups?.['alarmLimits']?.['isLowVteEdited'] === true;
+  return { ...settings, isLowVteEdited: isFlagged || settings.lowVteMl !== defaultLowVteMl(settings) };
 }
 
 export function findProblem(settings: Settings): string | null {

@@ -33,6 +33,8 @@ export interface AlarmLimits {
   readonly lowVteMl: number;
   readonly highRr: number;
   readonly lowMinuteVentLpm: number;
+  /** Until then, the low-Vte limit follows its default. */
+  readonly isLowVteEdited: boolean;
 }
 
 /** The form in which a case is stored. */
@@ -46,6 +48,8 @@ export interface GroupedSettings {
 /** Everything that defines a case. Field names are unique, so the running app keeps them flat. */
 export type Settings = LungProfile & EffortProfile & VentSettings & AlarmLimits;
 
-export type FieldKey = keyof Settings;
+/** What the user can set. */
+export type FieldKey = Exclude<keyof Settings, 'isLowVteEdited'>;
+export type Change = Partial<Pick<Settings, FieldKey>>;
 export type ChoiceKey = 'mode' | 'flowPattern';
 export type NumberKey = Exclude<FieldKey, ChoiceKey>;

@@ -1,0 +1,123 @@
+import { computed, signal, type Signal } from '@angular/core';
+import type { HoldKind } from '../../sim/engine/hold';
+import type { SampleRing } from '../../sim/engine/sample-ring';
+import type { SessionEvent } from '../../sim/session-event';
+import type { Settings } from '../../sim/settings/settings';
+import { Simulation } from '../../sim/simulation';
+import { FrameLoop } from './frame-loop';
+
+export type RunState = 'running' | 'paused' | 'reset';
+
+export interface RunObserver {
+  eventLogged(event: SessionEvent): void;
+  /** Called on every frame. */
+  timePassed(): void;
+  /** It was paused, or has left the screen. */
+  stopped(): void;
+}
+
+/** A simulation that runs in real time while it is on screen, and shows its state as signals. */
+export class LiveSimulation {
+  /** The plot's hook. Samples go straight from the ring to the canvas, past Angular. */
+  onFrame: (() => void) | null = null;
+
+  private readonly simulation: Simulation;
+  private readonly mirrors: (() => void)[] = [];
+  private readonly loop = new FrameLoop((steps) => {
+    this.advance(steps);
+  });
+  private readonly state = signal<RunState>('running');
+  private readonly isOnScreen = signal(false);
+
+  readonly runState = this.state.asReadonly();
+  readonly isRunning = computed(() => this.isOnScreen() && this.state() === 'running');
+
+  readonly settings = this.mirror((simulation) => simulation.settings);
+  readonly readings = this.mirror((simulation) => simulation.readings);
+  readonly alarms = this.mirror((simulation) => simulation.activeAlarms);
+  readonly silenceLeftS = this.mirror((simulation) => simulation.silenceLeftS);
+  readonly holds = (['inspiratory', 'expiratory'] as const).map((kind) => ({
+    kind,
+    state: this.mirror((simulation) => simulation.hold(kind).state),
+    result: this.mirror((simulation) => simulation.hold(kind).result),
+  }));
+
+  constructor(
+    settings: Settings,
+    private readonly observer: RunObserver,
+  ) {
+    this.simulation = new Simulation(settings, (event) => {
+      observer.eventLogged(event);
+    });
+    this.publish();
+  }
+
+  get samples(): SampleRing {
+    return this.simulation.samples;
+  }
+
+  get timeS(): number {
+    return this.simulation.timeS;
+  }
+
+  /** Simulated time, with the part of a step that real time has run past it, for smooth scrolling. */
+  get displayTimeS(): number {
+    return this.simulation.timeS + this.loop.spareS;
+  }
+
+  setOnScreen(isOnScreen: boolean): void {
+    this.isOnScreen.set(isOnScreen);
+    this.startOrStop();
+  }
+
+  setRunState(state: RunState): void {
+    this.state.set(state);
+    this.startOrStop();
+  }
+
+  /** Returns null, or the reason that the change was refused. */
+  change(change: Partial<Settings>): string | null {
+    const refusal = this.simulation.change(change);
+    this.publish();
+    return refusal;
+  }
+
+  toggleHold(kind: HoldKind): void {
+    this.simulation.toggleHold(kind);
+    this.publish();
+  }
+
+  toggleSilence(): void {
+    this.simulation.toggleSilence();
+    this.publish();
+  }
+
+  private advance(steps: number): void {
+    if (!this.simulation.advance(steps)) this.setRunState('reset');
+    this.observer.timePassed();
+    this.publish();
+    this.onFrame?.();
+  }
+
+  private startOrStop(): void {
+    if (this.isRunning()) {
+      this.loop.start();
+    } else {
+      this.loop.stop();
+      this.observer.stopped();
+    }
+  }
+
+  /** A signal that follows the simulation, and wakes Angular only when its value has changed. */
+  private mirror<Value>(read: (simulation: Simulation) => Value): Signal<Value> {
+    const published = signal<Value | undefined>(undefined);
+    this.mirrors.push(() => {
+      published.set(read(this.simulation));
+    });
+    return published as Signal<Value>;
+  }
+
+  private publish(): void {
+    for (const update of this.mirrors) update();
+  }
+}
