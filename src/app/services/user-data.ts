@@ -1,9 +1,9 @@
-import { computed, inject, Injectable, type Signal } from '@angular/core';
+import { computed, inject, Injectable, linkedSignal, type Signal } from '@angular/core';
 import { rxResource } from '@angular/core/rxjs-interop';
 import { liveQuery } from 'dexie';
 import { catchError, concat, from, map, of, switchMap, timeout, timer, type Observable } from 'rxjs';
 import { BLOCKED_AFTER_MS, Database } from '../../storage/database';
-import { DEFAULT_PREFERENCES } from '../../storage/records';
+import { DEFAULT_PREFERENCES, type Preferences } from '../../storage/records';
 import { UserStore } from '../../storage/user-store';
 import { Account } from './account';
 
@@ -22,16 +22,38 @@ export class UserData {
     return user && new UserStore(this.db, user.id);
   });
 
-  private readonly storedPreferences = this.watch(of(null), (store) => store.getPreferences());
-  readonly preferences = computed(() => {
-    const stored = this.storedPreferences();
-    return typeof stored === 'string' ? DEFAULT_PREFERENCES : stored.value;
+  private readonly livePreferences = this.watch(of(null), (store) => store.getPreferences());
+  private readonly storedPreferences = linkedSignal(() => {
+    const live = this.livePreferences();
+    return typeof live === 'string' ? DEFAULT_PREFERENCES : live.value;
   });
+  /** Changes that are still being written, oldest first. They end with their account. */
+  private readonly pendingChanges = linkedSignal<unknown, readonly Partial<Preferences>[]>({
+    source: this.store,
+    computation: () => [],
+  });
+  readonly preferences = computed(() =>
+    this.pendingChanges().reduce<Preferences>((shown, change) => ({ ...shown, ...change }), this.storedPreferences()),
+  );
   readonly volumeUnit = computed(() => this.preferences().volumeUnit);
 
   constructor() {
     // If this fails, the next start tries again.
     this.db.purgeDeletedCases().catch(console.warn);
+  }
+
+  /** Shows the change at once. If it cannot be stored, it is taken back and the promise rejects. */
+  async updatePreferences(change: Partial<Preferences>): Promise<void> {
+    const store = this.store();
+    const pending = { ...change };
+    this.pendingChanges.update((changes) => [...changes, pending]);
+    try {
+      await store?.updatePreferences(change);
+      // The live query reports a moment later, and the old value must not show in between.
+      if (store === this.store()) this.storedPreferences.update((stored) => ({ ...stored, ...change }));
+    } finally {
+      this.pendingChanges.update((changes) => changes.filter((other) => other !== pending));
+    }
   }
 
   /** Follows a query as its argument and the data change, and retries a failure. Call it in an injection context. */
