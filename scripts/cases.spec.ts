@@ -15,8 +15,8 @@ it('prints a line for each good case, and names each bad one', () => {
   const run = spawnSync(`npm run --silent cases -- "${file}"`, { shell: true, encoding: 'utf8' });
   expect(run.status).toBe(1);
   expect(run.stderr).toContain('Case 1 (Bad): lung.complianceMlPerCmH2O must be a number from 5 to 150');
-  const { name, ...readings } = JSON.parse(run.stdout);
-  expect(name).toBe(bare.name);
+  const { name, alarms, events, ...readings } = JSON.parse(run.stdout);
+  expect([name, alarms, events]).toEqual([bare.name, [], []]);
   expect(Object.keys(readings).sort()).toEqual(Object.keys(expected).sort());
   expect(Math.abs(readings.pplatCmH2O - expected.pplatCmH2O)).toBeLessThan(tolerance.pplatCmH2O);
 });

@@ -22,7 +22,7 @@ try {
     const name = (source as { name?: unknown } | null)?.name;
     try {
       if (typeof name !== 'string') throw new Error('name must be text.');
-      console.log(JSON.stringify({ name, ...runCase(source) }));
+      console.log(JSON.stringify({ name, ...runCase(source as object) }));
     } catch (error) {
       report(`Case ${index + 1}${typeof name === 'string' ? ` (${name})` : ''}`, error);
     }

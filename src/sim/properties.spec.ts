@@ -61,24 +61,28 @@ it('keeps every sample and reading finite', () => {
   });
 });
 
-it('conserves gas: what the flow trace takes in is exhaled or still held', () => {
+it('conserves gas: the volume trace follows the flow trace', () => {
   check(settingsWith(), FIELD_KEYS, (settings, script) => {
-    const { samples, breaths } = play(settings, script);
-    breaths.slice(1).forEach((next, index) => {
-      const breath = breaths[index];
-      if (next.readings.rrTotal === 0) return; // Apnoea dropped this breath from the readings.
-      // The flow at the two ends of a step brackets the volume moved, up to the curve between them.
-      let [leastInMl, mostInMl] = [-1, 1];
-      for (let at = breath.index; at < next.index; at++) {
-        const [a, b] = [samples[at], samples[at + 1]];
-        const ends = [a.flow, b.flow].map((flow) => (Math.max(0, flow) * (b.timeS - a.timeS)) / 0.06);
-        leastInMl += Math.min(...ends);
-        mostInMl += Math.max(...ends);
-      }
-      const outAndHeldMl = next.readings.vteMl + next.volume - breath.volume;
-      expect(outAndHeldMl).toBeGreaterThanOrEqual(leastInMl);
-      expect(outAndHeldMl).toBeLessThanOrEqual(mostInMl);
+    const { samples } = play(settings, script);
+    // The flow at the two ends of a span brackets the volume moved, up to the curve between them.
+    const leaks = samples.slice(1).filter((next, index) => {
+      const before = samples[index];
+      const ends = [before.flow, next.flow].map((flow) => (flow * (next.timeS - before.timeS)) / 0.06);
+      const movedMl = next.volume - before.volume;
+      return movedMl < Math.min(...ends) - 0.1 || movedMl > Math.max(...ends) + 0.1;
     });
+    expect(leaks).toEqual([]);
+  });
+});
+
+it('lets no inspiration pass the pressure limit after its first instant', () => {
+  check(settingsWith(), ['tidalVolumeMl', 'setRate', 'peakFlowLpm', 'peepCmH2O', 'mode'], (settings, script) => {
+    const { samples } = play(settings, script);
+    const over = samples.filter((sample, index) => {
+      const isInflow = sample.flow > 0 && sample.timeS > samples[index - 1]?.timeS;
+      return isInflow && sample.pressure > settings.highPressureCmH2O + 1e-4;
+    });
+    expect(over).toEqual([]);
   });
 });
 
@@ -127,13 +131,14 @@ it('settles on the closed form for a passive patient in volume and pressure cont
 
 it('never sticks in a phase', () => {
   // Expiration: the slowest rate, plus the part of a SIMV period that an early trigger leaves unused.
-  const longestS = { inspiration: 4, inspiratoryHold: 0.5, expiratoryHold: 0.5, expiration: 15 * 1.6 };
+  // Inspiration: an unsupported breath follows the slowest effort, which lasts 30 s.
+  const longestS = { inspiration: 30, inspiratoryHold: 0.5, expiratoryHold: 0.5, expiration: 15 * 1.6 };
   check(settingsWith(), [...FIELD_KEYS, 'mode', 'mode'], (settings, script) => {
     let [phase, sinceS, samplesSeen] = ['', 0, 0];
     play(settings, script, (sim) => {
       const mayRest = sim.phase === 'expiration' && ['PSV', 'CPAP'].includes(sim.settings.mode);
-      // An expiration shorter than a step leaves the phase the same, but adds samples.
-      const cycledInStep = sim.samples.end - samplesSeen >= 4;
+      // A phase shorter than a step leaves the phase the same, but adds samples.
+      const cycledInStep = sim.samples.end - samplesSeen >= 3;
       samplesSeen = sim.samples.end;
       if (sim.phase !== phase || mayRest || cycledInStep) [phase, sinceS] = [sim.phase, sim.timeS];
       if (sim.timeS - sinceS > longestS[phase] + 0.011) expect.fail(`${phase} stuck since ${sinceS} s`);
@@ -151,14 +156,17 @@ it('lets no effort trigger more than twice', () => {
 });
 
 it('gives each SIMV period one mandatory breath, and misses it only behind a long inspiration', () => {
-  check(settingsWith({ mode: 'VC_SIMV' }), except('mode', 'setRate', 'peakFlowLpm'), (settings, script) => {
+  const fixed = { mode: 'VC_SIMV', highPressureCmH2O: 60 };
+  check(settingsWith(fixed), except(...Object.keys(fixed), 'setRate', 'peakFlowLpm'), (settings, script) => {
     const periodS = 60 / settings.setRate;
     const timeline = [];
     let heldS = 0;
-    const { breaths } = play(settings, script, (sim) => {
+    const { breaths, events } = play(settings, script, (sim) => {
       if (sim.phase.endsWith('Hold')) heldS += 0.01;
       timeline.push({ heldS, clockS: sim.timeS - heldS, phase: sim.phase });
     });
+    // A breath that is cut as it opens has no flow to be known by.
+    fc.pre(events.every(({ field }) => field !== 'highPressure'));
     const periodOf = ({ timeS }) => {
       const heldBeforeS = timeline[Math.max(0, Math.ceil(timeS * 100 - 1e-6) - 1)].heldS;
       return Math.floor((timeS - heldBeforeS) / periodS + 0.6 + 1e-7);

@@ -11,8 +11,17 @@ export type SessionEvent = { readonly tS: number; readonly from: string; readonl
     | { readonly kind: 'hold'; readonly field: HoldKind }
   );
 
-export function settingEvent(tS: number, field: FieldKey, before: Settings, after: Settings): SessionEvent {
-  return { tS, kind: 'setting', field, from: String(before[field]), to: String(after[field]) };
+/** One change: a line for each setting that it set, and one more if the low-Vte limit followed. */
+export function settingEvents(tS: number, set: readonly FieldKey[], before: Settings, after: Settings): SessionEvent[] {
+  const eventOf = (field: FieldKey): SessionEvent & { kind: 'setting' } => ({
+    tS,
+    kind: 'setting',
+    field,
+    from: String(before[field]),
+    to: String(after[field]),
+  });
+  const hasFollowed = !after.isLowVteEdited && after.lowVteMl !== before.lowVteMl;
+  return [...set.map(eventOf), ...(hasFollowed ? [{ ...eventOf('lowVteMl'), isAutomatic: true as const }] : [])];
 }
 
 export function alarmEvent(tS: number, field: AlarmId): SessionEvent {

@@ -59,6 +59,10 @@ export class Dialogs {
     return chosen;
   }
 
+  async tell(header: string, message: string): Promise<void> {
+    await this.show(() => this.alerts.create({ header, message, buttons: ['OK'] }));
+  }
+
   async toast(message: string): Promise<void> {
     void this.lastToast?.dismiss();
     const duration = TOAST_MS + TOAST_MS_PER_CHARACTER * message.length;

@@ -2,7 +2,7 @@ import { computed, signal, type Signal } from '@angular/core';
 import type { HoldKind } from '../../sim/engine/hold';
 import type { SampleRing } from '../../sim/engine/sample-ring';
 import type { SessionEvent } from '../../sim/session-event';
-import type { Settings } from '../../sim/settings/settings';
+import type { Change, Settings } from '../../sim/settings/settings';
 import { Simulation } from '../../sim/simulation';
 import { FrameLoop } from './frame-loop';
 
@@ -76,7 +76,7 @@ export class LiveSimulation {
   }
 
   /** Returns null, or the reason that the change was refused. */
-  change(change: Partial<Settings>): string | null {
+  change(change: Change): string | null {
     const refusal = this.simulation.change(change);
     this.publish();
     return refusal;

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input } from '@angular/core';
 import { notifications, notificationsOff } from 'ionicons/icons';
-import { ALARMS, SILENCE_S, type Priority } from '../../sim/monitor/alarms';
+import { SILENCE_S } from '../../sim/monitor/alarm-episodes';
+import { ALARMS, type Priority } from '../../sim/monitor/alarms';
 import type { Session } from '../session/session';
 import { Icon } from '../widgets/icon';
 import { AlarmTone } from './alarm-tone';

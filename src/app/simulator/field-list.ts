@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
-import { FIELD_KEYS, FIELDS, isChoiceKey, isUsedInMode, type Choice } from '../../sim/settings/fields';
-import { mandatoryInspTimeS } from '../../sim/settings/modes';
+import { FIELD_KEYS, FIELDS, isChoiceKey, type Choice } from '../../sim/settings/fields';
+import { mandatoryInspTimeS, MODES } from '../../sim/settings/modes';
 import type { ChoiceKey, FieldKey, GroupedSettings, NumberKey } from '../../sim/settings/settings';
 import type { Session } from '../session/session';
 import { ChoiceGroup } from '../widgets/choice-group';
@@ -70,7 +70,11 @@ export class FieldList {
   protected readonly isChoiceKey = isChoiceKey;
   protected readonly keys = computed(() => {
     const { mode } = this.session().live.settings();
-    return FIELD_KEYS.filter((key) => this.groups().includes(FIELDS[key].group) && isUsedInMode(key, mode));
+    return FIELD_KEYS.filter(
+      (key) =>
+        this.groups().includes(FIELDS[key].group) &&
+        (FIELDS[key].group !== 'vent' || key === 'mode' || MODES[mode].controls.includes(key)),
+    );
   });
 
   /** Any change that goes through makes the last refusal out of date. */

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { hourglassOutline, pause, play, stopCircleOutline } from 'ionicons/icons';
-import type { HoldKind, HoldResult, HoldState } from '../../sim/engine/hold';
+import type { HoldKind, HoldResult, HoldStatus } from '../../sim/engine/hold';
 import { describeHold, HOLD_NAMES } from '../session/hold-text';
 import type { Session } from '../session/session';
 import { Icon } from '../widgets/icon';
@@ -40,7 +40,7 @@ export class HoldBar {
   protected readonly icons = { hourglassOutline, pause, play, stopCircleOutline };
   protected readonly names = HOLD_NAMES;
 
-  protected statusOf(kind: HoldKind, state: HoldState, result: HoldResult | null): string {
+  protected statusOf(kind: HoldKind, state: HoldStatus['state'], result: HoldResult | null): string {
     if (state === 'waiting') return 'Waiting… tap to cancel';
     if (state === 'holding') return 'Holding…';
     return result === null ? '' : describeHold(kind, result);

@@ -17,14 +17,6 @@ describe('stepping', () => {
     expect(atEnd.map(({ flow }) => Math.round(flow))).toEqual([60, -60]);
   });
 
-  it('shows no reading until the second breath starts', () => {
-    const { sim, runTo } = start();
-    runTo(3.99);
-    expect(Object.values(sim.readings)).toEqual(Array(10).fill(null));
-    runTo(4);
-    expect(sim.readings.pipCmH2O).toBeCloseTo(25, 9);
-  });
-
   it('goes back to the last valid state on a non-finite value, and runs on', () => {
     const { sim, run, samples } = start();
     run(1);
@@ -75,6 +67,25 @@ describe('changes', () => {
     expect(startTimes()).toEqual([0, 3.2, 4.7]);
   });
 
+  it('keeps its place in the SIMV period when the rate changes', () => {
+    // At 1 s, three quarters of the way to the next timed breath are left.
+    const { sim, runTo, startTimes } = start({ mode: 'VC_SIMV' });
+    runTo(1);
+    sim.change({ setRate: 5 });
+    runTo(23);
+    expect(startTimes()).toEqual([0, 1 + 0.75 * 12, 22]);
+  });
+
+  it('logs each setting, and a low-Vte limit that follows', () => {
+    const { sim, runTo, events } = start();
+    runTo(1);
+    sim.change({ tidalVolumeMl: 400, peepCmH2O: 5 });
+    expect(events).toEqual([
+      { tS: 1, kind: 'setting', field: 'tidalVolumeMl', from: '500', to: '400' },
+      { tS: 1, kind: 'setting', field: 'lowVteMl', from: '250', to: '200', isAutomatic: true },
+    ]);
+  });
+
   it('stacks no breath on a switch to SIMV', () => {
     const { sim, runTo, startTimes } = start();
     runTo(0.6);
@@ -107,74 +118,57 @@ describe('triggering', () => {
   });
 });
 
-describe('holds', () => {
-  it('waits for the end of inspiration, stops flow for 0.5 s and stops the rate timer', () => {
-    const { sim, runTo, samples, startTimes } = start();
-    runTo(1);
-    sim.toggleHold('inspiratory');
-    runTo(4.49);
-    expect(sim.hold('inspiratory').state).toBe('waiting');
-    runTo(9);
-    const held = samples.filter(({ timeS }) => timeS > 4.505 && timeS < 4.995);
-    expect(new Set(held.map(({ flow }) => flow))).toEqual(new Set([0]));
-    expect(startTimes()).toEqual([0, 4, 8.5]);
-    expect(sim.readings.pplatCmH2O).toBeCloseTo(15 + 10 * Math.exp(-7), 6);
-    expect(sim.readings.drivingPressureCmH2O).toBeCloseTo(10, 9);
+describe('events between steps', () => {
+  it('cuts a breath at the limit exactly', () => {
+    const { sim, run } = start({ complianceMlPerCmH2O: 5, peakFlowLpm: 100, highPressureCmH2O: 45 });
+    run(8);
+    expect(sim.readings.pipCmH2O).toBeCloseTo(45, 3);
+    expect(sim.readings.vteMl).toBeCloseTo(5 * (45 - 5 - 100 / 6), 3);
   });
 
-  it.each(['inspiratory', 'expiratory'])('keeps an %s hold out of the averages', (kind) => {
-    const [held, plain] = [start(), start()];
-    held.run(5);
-    held.hold(kind);
-    held.runTo(17);
-    plain.runTo(17);
-    for (const key of ['rrTotal', 'minuteVentLpm', 'inspToExpRatio', 'meanPawCmH2O']) {
-      expect(held.sim.readings[key], key).toBeCloseTo(plain.sim.readings[key], 9);
-    }
+  it('delivers nothing when the first instant is above the limit, and shows that pressure', () => {
+    const { sim, run, samples } = start({ resistanceCmH2OPerLPerS: 50 });
+    run(8);
+    expect(sim.readings).toMatchObject({ pipCmH2O: expect.closeTo(55, 9), vteMl: 0, inspToExpRatio: 0 });
+    expect(new Set(samples.flatMap(({ flow, volume }) => [flow, volume]))).toEqual(new Set([0]));
   });
 
-  it('reads total PEEP as the closed form gives it', () => {
-    const trapping = { complianceMlPerCmH2O: 60, resistanceCmH2OPerLPerS: 30, setRate: 30, highPressureCmH2O: 60 };
-    const { run, hold } = start(trapping);
+  it('triggers at the set flow, and cycles off at the set share of the peak', () => {
+    const { run, samples, breaths } = start({ mode: 'PSV', muscleAmplitudeCmH2O: 5, cycleOffPercent: 40 });
+    run(3);
+    expect(samples[breaths[0].index - 1].flow).toBeCloseTo(2, 6);
+    const flows = samples.filter(({ pressure }) => pressure === 15).map(({ flow }) => flow);
+    expect(flows.at(-1)).toBeCloseTo(0.4 * Math.max(...flows), 6);
+  });
+
+  it('triggers again as the lock-out ends, 0.2 s after an inspiration', () => {
+    const effort = { muscleAmplitudeCmH2O: 20, patientRate: 10, inspTimeFraction: 0.4 };
+    const { run, startTimes } = start({ ...effort, tidalVolumeMl: 205, setRate: 4 });
+    run(5);
+    expect(startTimes()).toEqual([0, 0.405, 0.81]);
+  });
+});
+
+describe('spontaneous breaths', () => {
+  const SLOW_EFFORT = { muscleAmplitudeCmH2O: 8, patientRate: 4, inspTimeFraction: 0.5 };
+
+  it.each([{ mode: 'CPAP' }, { mode: 'PSV', pressureSupportCmH2O: 0 }])('count a slow one once in %j', (mode) => {
+    const { sim, run } = start({ ...SLOW_EFFORT, ...mode });
     run(120);
-    expect(hold('expiratory').pressureCmH2O).toBeCloseTo(5 + 500 / 60 / Math.expm1(1.5 / 1.8), 6);
+    expect(sim.readings.rrTotal).toBeCloseTo(4, 3);
   });
 
-  it.each(['inspiratory', 'expiratory'])('gives no %s reading during an effort', (kind) => {
-    const { sim, run, hold } = start({ muscleAmplitudeCmH2O: 6, patientRate: 20, inspTimeFraction: 0.5 });
-    run(20);
-    expect(hold(kind)).toBe('patientEffort');
-    expect(sim.readings.pplatCmH2O).toBeNull();
-  });
-
-  it('is cancelled by a second tap, and lapses after 20 s', () => {
-    const { sim, run, events } = start({ mode: 'PSV' });
-    sim.toggleHold('inspiratory');
-    sim.toggleHold('inspiratory');
-    expect(sim.hold('inspiratory').state).toBe('idle');
-    sim.toggleHold('expiratory');
-    run(19.99);
-    expect(sim.hold('expiratory').state).toBe('waiting');
-    run(0.01);
-    expect(sim.hold('expiratory').state).toBe('idle');
-    expect(events.filter(({ kind }) => kind === 'hold')).toEqual([]);
-  });
-
-  it('clears Pplat only on a change that can move it', () => {
-    const { sim, hold } = start();
-    hold('inspiratory');
-    sim.change({ fio2: 1, ibwKg: 50, highRr: 20 });
-    expect(sim.readings.pplatCmH2O).toBeCloseTo(15, 9);
-    sim.change({ peepCmH2O: 6 });
-    expect(sim.readings.pplatCmH2O).toBeNull();
-  });
-
-  it.each([0.2, 0.7])('never reads a breath on older settings (change at %s s)', (changeS) => {
-    const { sim, runTo } = start();
-    sim.toggleHold('inspiratory');
-    runTo(changeS);
-    sim.change({ tidalVolumeMl: 300 });
+  it('carry on from the same point of the effort when its rate changes', () => {
+    const { sim, runTo, breaths } = start({ mode: 'CPAP', muscleAmplitudeCmH2O: 8 });
+    runTo(2);
+    sim.change({ patientRate: 10 });
     runTo(6);
-    expect(sim.readings.drivingPressureCmH2O).toBeCloseTo(6, 9);
+    expect(breaths[1].timeS).toBeCloseTo(2 + 6 / 2, 1);
+  });
+
+  it('mark no effort that peaks in an inspiration as missed', () => {
+    const { sim, run } = start({ mode: 'PC_CMV', muscleAmplitudeCmH2O: 3 });
+    run(30);
+    expect(sim.samples.missedEffortsS).toEqual([]);
   });
 });

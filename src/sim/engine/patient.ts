@@ -1,116 +1,95 @@
-import type { Drive } from '../settings/modes';
-import type { Settings } from '../settings/settings';
-import { SAME_INSTANT_S } from './time';
+import type { EffortProfile, LungProfile } from '../settings/settings';
+import { Muscles } from './muscles';
+import type { AirwayTarget, FlowTarget, PressureTarget } from './ventilator-plan';
+
+/** The patient at one instant. */
+export interface PatientState {
+  readonly timeS: number;
+  /** Above the relaxed volume at the set PEEP, trapped gas included. */
+  readonly volumeMl: number;
+  readonly flowMlPerS: number;
+  readonly airwayCmH2O: number;
+  readonly muscleCmH2O: number;
+}
+
+export const AT_REST: PatientState = { timeS: 0, volumeMl: 0, flowMlPerS: 0, airwayCmH2O: 0, muscleCmH2O: 0 };
 
 /**
- * One compartment and its muscles: Paw = PEEP + V/C + R·flow − Pmus, solved in closed form.
+ * One compartment and its muscles, under the equation of motion:
  *
- * Numbers travel between the engine's parts in fields such as these rather than as arguments, because
- * V8 allocates a box for each fractional number that it passes to a function it has not inlined.
+ *     Paw = PEEP + V/C + R·flow − Pmus
+ *
+ * It answers what a state would become, and keeps none: the breath cycle decides which answer comes true.
  */
 export class Patient {
-  timeS = 0;
-  /** The time that `advance` moves to. */
-  targetS = 0;
+  readonly muscles: Muscles;
+  private lung: LungProfile;
 
-  /** Above the relaxed volume at the set PEEP, trapped gas included. */
-  volumeMl = 0;
-  flowMlPerS = 0;
-  airwayCmH2O = 0;
-  muscleCmH2O = 0;
-  /** Counts the patient's cycles from 0, so that each effort can be told from the next. */
-  effortIndex = 0;
-
-  /** What the last `advance` covered. */
-  spanS = 0;
-  spanVolumeMl = 0;
-  spanPressureCmH2OS = 0;
-
-  private driveStartS = 0;
-  private cyclesAtChange = 0;
-  private changeS = 0;
-
-  constructor(
-    private settings: Settings,
-    private drive: Drive,
-  ) {}
-
-  get elasticCmH2O(): number {
-    return this.volumeMl / this.settings.complianceMlPerCmH2O;
+  constructor(profile: LungProfile & EffortProfile) {
+    this.lung = profile;
+    this.muscles = new Muscles(profile);
   }
 
-  /** A new effort rate carries on from the same point of the cycle; a stopped patient starts a new one. */
-  configure(settings: Settings): void {
-    const cycles = this.cyclesAtChange + ((this.timeS - this.changeS) * this.settings.patientRate) / 60;
-    this.cyclesAtChange = settings.patientRate === 0 ? Math.ceil(cycles) : cycles;
-    this.changeS = this.timeS;
-    this.settings = settings;
-    this.updateMuscle();
-    this.updateAirway();
+  configure(profile: LungProfile & EffortProfile, timeS: number): void {
+    this.lung = profile;
+    this.muscles.configure(profile, timeS);
   }
 
-  connect(drive: Drive): void {
-    this.drive = drive;
-    this.driveStartS = this.timeS;
-    this.updateAirway();
+  /** V/C: at the end of expiration, this is auto-PEEP. */
+  recoilCmH2O(volumeMl: number): number {
+    return volumeMl / this.lung.complianceMlPerCmH2O;
   }
 
-  rewind(timeS: number, volumeMl: number, drive: Drive): void {
-    this.timeS = timeS;
-    this.volumeMl = volumeMl;
-    this.updateMuscle();
-    this.connect(drive);
+  /** The first instant under a new target. Pressure and flow jump, and volume does not. */
+  connected(state: PatientState, target: AirwayTarget): PatientState {
+    const from = target.kind === 'flow' ? { ...state, flowMlPerS: target.startFlowMlPerS } : state;
+    return this.advanced(from, target, state.timeS);
   }
 
-  advance(): void {
-    const { complianceMlPerCmH2O: compliance, resistanceCmH2OPerLPerS } = this.settings;
-    const { drive, volumeMl, flowMlPerS, muscleCmH2O: muscleBefore } = this;
-    const resistance = resistanceCmH2OPerLPerS / 1000;
-    const spanS = this.targetS - this.timeS;
-    this.timeS = this.targetS;
-    this.updateMuscle();
-    const muscleRise = this.muscleCmH2O - muscleBefore;
-
-    if (drive.controls === 'pressure') {
-      const timeConstants = spanS / (resistance * compliance);
-      const settled = -Math.expm1(-timeConstants);
-      this.spanVolumeMl =
-        (compliance * (drive.abovePeepCmH2O + muscleBefore) - volumeMl) * settled +
-        compliance * muscleRise * (1 - settled / timeConstants);
-      this.spanPressureCmH2OS = (drive.peepCmH2O + drive.abovePeepCmH2O) * spanS;
-    } else {
-      const flowRise = drive.flowSlopeMlPerS2 * spanS;
-      const meanVolumeMl = volumeMl + (flowMlPerS / 2 + flowRise / 6) * spanS;
-      this.spanVolumeMl = (flowMlPerS + flowRise / 2) * spanS;
-      this.spanPressureCmH2OS =
-        (drive.peepCmH2O + meanVolumeMl / compliance - muscleBefore - muscleRise / 2) * spanS +
-        resistance * this.spanVolumeMl;
-    }
-    this.spanS = spanS;
-    this.volumeMl += this.spanVolumeMl;
-    this.updateAirway();
+  /** The state at a later time, under the target that it is already connected to. */
+  advanced(from: PatientState, target: AirwayTarget, timeS: number): PatientState {
+    return target.kind === 'pressure' ? this.underPressure(from, target, timeS) : this.underFlow(from, target, timeS);
   }
 
-  private updateMuscle(): void {
-    const { muscleAmplitudeCmH2O, patientRate, inspTimeFraction } = this.settings;
-    const cycles = this.cyclesAtChange + ((this.timeS - this.changeS) * patientRate) / 60;
-    this.effortIndex = Math.floor(cycles);
-    const progress = (cycles - this.effortIndex) / inspTimeFraction;
-    const isRelaxed = progress < SAME_INSTANT_S || progress > 1 - SAME_INSTANT_S;
-    this.muscleCmH2O = isRelaxed ? 0 : muscleAmplitudeCmH2O * Math.sin(Math.PI * progress);
+  private get resistanceCmH2OPerMlPerS(): number {
+    return this.lung.resistanceCmH2OPerLPerS / 1000;
   }
 
-  /** The drive fixes one of pressure and flow; the equation of motion gives the other. */
-  private updateAirway(): void {
-    const { drive } = this;
-    const resistance = this.settings.resistanceCmH2OPerLPerS / 1000;
-    const alveolarCmH2O = this.volumeMl / this.settings.complianceMlPerCmH2O - this.muscleCmH2O;
-    if (drive.controls === 'pressure') {
-      this.airwayCmH2O = drive.peepCmH2O + drive.abovePeepCmH2O;
-      this.flowMlPerS = (drive.abovePeepCmH2O - alveolarCmH2O) / resistance;
-    } else {
-      this.flowMlPerS = drive.startFlowMlPerS + drive.flowSlopeMlPerS2 * (this.timeS - this.driveStartS);
-      this.airwayCmH2O = drive.peepCmH2O + alveolarCmH2O + resistance * this.flowMlPerS;
-    }
+  /**
+   * The ventilator holds P above PEEP, and the lung settles towards C·(P + Pmus) with the time constant τ = R·C.
+   * With Pmus changing in a straight line across the span t:
+   *
+   *     V = V₀ + (C·(P + Pmus₀) − V₀)·s + C·(Pmus − Pmus₀)·(1 − s·τ/t),   where s = 1 − e^(−t/τ)
+   *     flow = (P + Pmus − V/C) / R
+   */
+  private underPressure(from: PatientState, target: PressureTarget, timeS: number): PatientState {
+    const { complianceMlPerCmH2O: compliance } = this.lung;
+    const { peepCmH2O, abovePeepCmH2O } = target;
+    const muscleCmH2O = this.muscles.pressureCmH2OAt(timeS);
+    const timeConstants = (timeS - from.timeS) / (this.resistanceCmH2OPerMlPerS * compliance);
+    const settled = -Math.expm1(-timeConstants);
+    const followed = timeConstants > 0 ? 1 - settled / timeConstants : 0;
+    const volumeMl =
+      from.volumeMl +
+      (compliance * (abovePeepCmH2O + from.muscleCmH2O) - from.volumeMl) * settled +
+      compliance * (muscleCmH2O - from.muscleCmH2O) * followed;
+    const flowMlPerS = (abovePeepCmH2O + muscleCmH2O - this.recoilCmH2O(volumeMl)) / this.resistanceCmH2OPerMlPerS;
+    return { timeS, volumeMl, flowMlPerS, airwayCmH2O: peepCmH2O + abovePeepCmH2O, muscleCmH2O };
+  }
+
+  /**
+   * The ventilator sets the flow, in a straight line across the span t, and Paw is whatever that takes:
+   *
+   *     V = V₀ + t·(flow₀ + flow)/2
+   *     Paw = PEEP + V/C + R·flow − Pmus
+   */
+  private underFlow(from: PatientState, target: FlowTarget, timeS: number): PatientState {
+    const spanS = timeS - from.timeS;
+    const muscleCmH2O = this.muscles.pressureCmH2OAt(timeS);
+    const flowMlPerS = from.flowMlPerS + target.flowSlopeMlPerS2 * spanS;
+    const volumeMl = from.volumeMl + (spanS * (from.flowMlPerS + flowMlPerS)) / 2;
+    const airwayCmH2O =
+      target.peepCmH2O + this.recoilCmH2O(volumeMl) + this.resistanceCmH2OPerMlPerS * flowMlPerS - muscleCmH2O;
+    return { timeS, volumeMl, flowMlPerS, airwayCmH2O, muscleCmH2O };
   }
 }

@@ -1,5 +1,6 @@
-import type { ModePlan } from '../settings/modes';
-import { LOCKOUT_S, SAME_INSTANT_S } from './time';
+import { SAME_INSTANT_S } from '../tolerances';
+import { LOCKOUT_S } from './time';
+import type { VentilatorPlan } from './ventilator-plan';
 
 /** SIMV waits this share of each period for a trigger before it delivers the mandatory breath itself. */
 const SIMV_WINDOW = 0.6;
@@ -16,12 +17,12 @@ export class RateTimer {
   /** SIMV only: the start of the first period that has not had its mandatory breath. */
   private openPeriodS = 0;
 
-  constructor(private plan: ModePlan) {
+  constructor(private plan: VentilatorPlan) {
     this.openPeriodS = -SIMV_WINDOW * plan.periodS;
     this.schedule();
   }
 
-  configure(plan: ModePlan, clockS: number): void {
+  configure(plan: VentilatorPlan, clockS: number): void {
     const rescaledS = clockS + ((this.openPeriodS - clockS) * plan.periodS) / this.plan.periodS;
     // On entering SIMV the last breath stands for a timed one, so that the switch stacks no breath on it.
     const resumedS = Math.max(this.breathStartS + plan.periodS, clockS) - SIMV_WINDOW * plan.periodS;

@@ -1,5 +1,5 @@
 import { ML_PER_S_PER_LPM } from '../settings/modes';
-import type { Patient } from './patient';
+import type { PatientState } from './patient';
 
 /** About 40 s: the longest sweep, and two breaths at the lowest set rate. A power of two, for `slot`. */
 const CAPACITY = 4096;
@@ -7,7 +7,6 @@ const CAPACITY = 4096;
 export const NO_MARK = 0;
 export const TIMED_BREATH = 1;
 export const TRIGGERED_BREATH = 2;
-export type Mark = typeof NO_MARK | typeof TIMED_BREATH | typeof TRIGGERED_BREATH;
 
 /**
  * The latest samples, numbered from the start of the run. There is one per step, and one on each side
@@ -20,6 +19,10 @@ export class SampleRing {
   readonly volumeMl = new Float64Array(CAPACITY);
   /** Set on the first sample of each breath. */
   readonly mark = new Uint8Array(CAPACITY);
+
+  /** When the latest missed efforts peaked, oldest first. An effort is known to be missed only once it is over. */
+  missedEffortsS: readonly number[] = [];
+  lastTriggerS = -Infinity;
 
   /** The number that the next sample will get. */
   end = 0;
@@ -59,12 +62,23 @@ export class SampleRing {
     return this.start;
   }
 
-  push(patient: Patient, mark: Mark): void {
+  push(state: PatientState): void {
     const slot = this.slot(this.end++);
-    this.timeS[slot] = patient.timeS;
-    this.pressureCmH2O[slot] = patient.airwayCmH2O;
-    this.flowLpm[slot] = patient.flowMlPerS / ML_PER_S_PER_LPM;
-    this.volumeMl[slot] = patient.volumeMl;
-    this.mark[slot] = mark;
+    this.timeS[slot] = state.timeS;
+    this.pressureCmH2O[slot] = state.airwayCmH2O;
+    this.flowLpm[slot] = state.flowMlPerS / ML_PER_S_PER_LPM;
+    this.volumeMl[slot] = state.volumeMl;
+    this.mark[slot] = NO_MARK;
+  }
+
+  /** Makes the newest sample the first of a breath. */
+  markBreath(isTriggered: boolean): void {
+    this.mark[this.slot(this.end - 1)] = isTriggered ? TRIGGERED_BREATH : TIMED_BREATH;
+    if (isTriggered) this.lastTriggerS = this.timeOf(this.end - 1);
+  }
+
+  markMissedEffort(peakS: number): void {
+    const oldestS = this.timeOf(this.start);
+    this.missedEffortsS = [...this.missedEffortsS.filter((timeS) => timeS >= oldestS), peakS];
   }
 }

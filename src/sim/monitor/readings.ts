@@ -1,15 +1,19 @@
 import { formatVolume, roundTo, type VolumeUnit } from '../settings/field-text';
 
-/** Unrounded; null until measured. */
-export interface BreathReadings {
-  readonly pipCmH2O: number | null;
-  readonly vteMl: number | null;
-  readonly autoPeepCmH2O: number | null;
-  readonly peepTotalCmH2O: number | null;
+/** Taken over the window. Like all readings they are unrounded, and null until measured. */
+export interface Averages {
   readonly meanPawCmH2O: number | null;
   readonly rrTotal: number | null;
   readonly minuteVentLpm: number | null;
   readonly inspToExpRatio: number | null;
+}
+
+/** With those of the last stack. */
+export interface BreathReadings extends Averages {
+  readonly pipCmH2O: number | null;
+  readonly vteMl: number | null;
+  readonly autoPeepCmH2O: number | null;
+  readonly peepTotalCmH2O: number | null;
 }
 
 export interface Readings extends BreathReadings {
@@ -19,18 +23,20 @@ export interface Readings extends BreathReadings {
 
 export type ReadingKey = keyof Readings;
 
+const NO_AVERAGES: Averages = { meanPawCmH2O: null, rrTotal: null, minuteVentLpm: null, inspToExpRatio: null };
+
+export const AVERAGE_KEYS = Object.keys(NO_AVERAGES) as readonly ReadingKey[];
+
 export const UNMEASURED: BreathReadings = {
   pipCmH2O: null,
   vteMl: null,
   autoPeepCmH2O: null,
   peepTotalCmH2O: null,
-  meanPawCmH2O: null,
-  rrTotal: null,
-  minuteVentLpm: null,
-  inspToExpRatio: null,
+  ...NO_AVERAGES,
 };
 
 const AUTO_PEEP_SHOWN_ABOVE_CMH2O = 1;
+const MAX_SHOWN_RATIO = 99;
 
 interface ReadingDisplay {
   readonly label: string;
@@ -45,16 +51,23 @@ export const READINGS: Readonly<Record<ReadingKey, ReadingDisplay>> = {
   drivingPressureCmH2O: { label: 'Driving P', unit: 'cmH₂O', decimals: 1 },
   peepTotalCmH2O: { label: 'PEEP total', unit: 'cmH₂O', decimals: 1 },
   autoPeepCmH2O: { label: 'Auto-PEEP', unit: 'cmH₂O', decimals: 1 },
-  meanPawCmH2O: { label: 'Mean Paw', unit: 'cmH₂O', decimals: 1 },
   vteMl: { label: 'Vte', unit: 'mL', decimals: 0 },
   rrTotal: { label: 'RR total', unit: '/min', decimals: 0 },
   minuteVentLpm: { label: 'Min. vent.', unit: 'L/min', decimals: 1 },
+  meanPawCmH2O: { label: 'Mean Paw', unit: 'cmH₂O', decimals: 1 },
   inspToExpRatio: { label: 'I:E', unit: '', decimals: 1 },
 };
+
+export const READING_KEYS = Object.keys(READINGS) as readonly ReadingKey[];
 
 /** Limits are compared with this, so that an alarm never contradicts the number on screen. */
 export function asDisplayed(key: ReadingKey, value: number): number {
   return roundTo(value, READINGS[key].decimals);
+}
+
+/** In mL/kg of ideal body weight, as it is displayed. */
+export function volumePerKg(volumeMl: number, ibwKg: number): number {
+  return roundTo(volumeMl / ibwKg, 1);
 }
 
 export function formatReading(key: ReadingKey, value: number | null, volumeUnit: VolumeUnit = 'mL'): string {
@@ -67,6 +80,7 @@ export function formatReading(key: ReadingKey, value: number | null, volumeUnit:
 }
 
 function formatRatio(inspToExp: number): string {
-  const side = (ratio: number): string => ratio.toFixed(ratio < 99.95 ? 1 : 0);
+  const side = (ratio: number): string =>
+    roundTo(ratio, 1) < MAX_SHOWN_RATIO ? ratio.toFixed(1) : String(MAX_SHOWN_RATIO);
   return roundTo(inspToExp, 1) > 1 ? `${side(inspToExp)}:1` : `1:${side(1 / inspToExp)}`;
 }

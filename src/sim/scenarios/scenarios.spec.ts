@@ -1,94 +1,159 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { runCase } from '../case-runner';
+import { startScenario } from '../testing/run';
+import { judgeAims } from './aims';
 import { findScenario, SCENARIOS } from './scenarios';
-import { start } from '../testing/run';
 
-// Steady-state values from a continuous-time solver. A pair is [value, tolerance].
-const TABLE = [
-  {
-    id: 'oversized-breaths',
-    sees: { mlPerKg: [14.4, 0.05], pplatCmH2O: [21.7, 0.05], alarms: ['drivingPressure'] },
-    answer: { tidalVolumeMl: 400, setRate: 18 },
-    then: { mlPerKg: [7.7, 0.05], pplatCmH2O: [13.9, 0.05], alarms: [] },
+// Steady states from a continuous-time solver, as displayed. Each failing answer lists its unmet aims' values.
+const TABLE = {
+  'oversized-breaths': {
+    sees: { mlPerKg: 14.4, drivingPressureCmH2O: 16.7, alarms: ['drivingPressure'] },
+    passes: [{ tidalVolumeMl: 400, setRate: 18 }],
+    fails: [[{ tidalVolumeMl: 400 }, ['4.8']]],
   },
-  {
-    id: 'stiff-lungs',
-    sees: { vteMl: [186, 0.5], minuteVentLpm: [2.6, 0.05], alarms: ['lowMinuteVent'] },
-    answer: { inspPressureCmH2O: 14, inspTimeS: 0.9, setRate: 22 },
-    then: { vteMl: [321, 0.5], minuteVentLpm: [7.1, 0.05], alarms: [] },
+  'stiff-lungs': {
+    sees: { mlPerKg: 3.4, minuteVentLpm: 2.6, alarms: ['lowMinuteVent'] },
+    passes: [{ inspPressureCmH2O: 14, inspTimeS: 0.9, setRate: 22 }],
+    fails: [[{ inspPressureCmH2O: 22 }, ['9.3', '21.3']]],
   },
-  {
-    id: 'breathing-trial',
-    sees: { rrTotal: [16, 0.1], vteMl: [409, 12], alarms: [] },
-    answer: { complianceMlPerCmH2O: 30, muscleAmplitudeCmH2O: 8, patientRate: 32 },
-    then: { vteMl: [143, 4], alarms: ['lowVte'] },
+  'breathing-trial': {
+    sees: { rrTotal: 34, vteMl: 209, minuteVentLpm: 7.1, alarms: [] },
+    passes: [{ mode: 'PSV', pressureSupportCmH2O: 12 }],
+    fails: [[{ peepCmH2O: 10 }, ['3.0']]],
   },
-  {
-    id: 'ards',
-    sees: { pplatCmH2O: [32, 0.05], drivingPressureCmH2O: [20, 0.05], alarms: ['drivingPressure'] },
-    answer: { tidalVolumeMl: 400, setRate: 26 },
-    then: { pplatCmH2O: [26.4, 0.05], drivingPressureCmH2O: [14.3, 0.05], minuteVentLpm: [10.4, 0.05], alarms: [] },
+  ards: {
+    sees: { pplatCmH2O: 32, drivingPressureCmH2O: 20, alarms: ['drivingPressure'] },
+    passes: [{ tidalVolumeMl: 420, setRate: 24 }],
+    fails: [[{ tidalVolumeMl: 400, setRate: 26, peepCmH2O: 5 }, ['5']]],
   },
-  {
-    id: 'simv-without-support',
-    sees: { medianVteMl: [110, 5], mandatoryPerMin: [6, 0], alarms: ['lowVte'] },
-    answer: { pressureSupportCmH2O: 10 },
-    then: { medianVteMl: [387, 11], mandatoryPerMin: [6, 0], alarms: [] },
+  'simv-without-support': {
+    sees: { smallestMlPerKg: 1.6, alarms: ['lowVte'] },
+    passes: [{ pressureSupportCmH2O: 10 }],
+    fails: [[{ setRate: 12 }, [expect.stringMatching(/^1\.6 to 6\.\d$/)]]],
   },
-  {
-    id: 'severe-asthma',
-    sees: { autoPeepCmH2O: [10.4, 0.05], pipCmH2O: [36.6, 0.05], pplatCmH2O: [19.5, 0.05], alarms: [] },
-    answer: { tidalVolumeMl: 450, setRate: 10, peakFlowLpm: 55 },
-    then: { autoPeepCmH2O: [0.6, 0.05], pplatCmH2O: [8.1, 0.05], alarms: [] },
+  'severe-asthma': {
+    sees: { pipCmH2O: 54.2, pplatCmH2O: 30.9, autoPeepCmH2O: 10.3, alarms: ['drivingPressure'] },
+    passes: [{ tidalVolumeMl: 450, setRate: 12, peakFlowLpm: 80 }],
+    fails: [[{ tidalVolumeMl: 450 }, ['4.6', '13.5']]],
   },
-  {
-    id: 'copd-missed-efforts',
-    sees: { rrTotal: [11, 0.1], vteMl: [829, 24], inspTimeS: [2.5, 0.05], alarms: [] },
-    answer: { pressureSupportCmH2O: 12, cycleOffPercent: 45 },
-    then: { rrTotal: [22, 0.1], vteMl: [360, 10], alarms: [] },
+  'copd-missed-efforts': {
+    sees: { rrTotal: 10, mlPerKg: 14.7, inspTimeS: 1.8, alarms: [] },
+    passes: [{ pressureSupportCmH2O: 12, cycleOffPercent: 45 }],
+    fails: [[{ triggerSensitivityLpm: 0.5 }, ['missed efforts', expect.any(String)]]],
   },
-  {
-    id: 'double-triggering',
-    sees: { rrTotal: [36, 0.1], smallestVteMl: [17, 3], largestVteMl: [706, 21], alarms: ['highRate'] },
-    answer: { flowPattern: 'decelerating', peakFlowLpm: 35 },
-    then: { rrTotal: [18, 0.1], vteMl: [371, 11], alarms: [] },
+  'double-triggering': {
+    sees: { rrTotal: 36, pipCmH2O: 28, vteMl: 706, mlPerKg: 10.7, alarms: ['highRate'] },
+    passes: [{ tidalVolumeMl: 480 }, { mode: 'PC_CMV', inspPressureCmH2O: 5, inspTimeS: 1.2 }],
+    fails: [
+      [{ flowPattern: 'decelerating', peakFlowLpm: 30 }, [expect.stringContaining('below PEEP')]],
+      [{ triggerSensitivityLpm: 10 }, ['10.0']],
+    ],
   },
-];
+};
 
-function observe({ sim, run, breaths, hold }) {
-  run(180);
-  const { rrTotal, inspToExpRatio } = sim.readings;
-  const lastMinute = breaths.filter((breath) => breath.timeS >= sim.timeS - 60);
-  const volumes = lastMinute.map((breath) => breath.readings.vteMl).sort((a, b) => a - b);
-  const seen = {
-    ...sim.readings,
-    mlPerKg: sim.settings.tidalVolumeMl / sim.settings.ibwKg,
-    inspTimeS: ((60 / rrTotal) * inspToExpRatio) / (1 + inspToExpRatio),
-    smallestVteMl: volumes[0],
-    medianVteMl: volumes[volumes.length >> 1],
-    largestVteMl: volumes.at(-1),
-    mandatoryPerMin: lastMinute.filter((breath) => Math.abs(breath.flow - sim.settings.peakFlowLpm) < 1e-9).length,
-  };
-  hold('inspiratory');
-  const { pplatCmH2O, drivingPressureCmH2O } = sim.readings;
-  return { ...seen, pplatCmH2O, drivingPressureCmH2O, alarms: sim.activeAlarms };
-}
+const aimsOf = (id, { sim }) => judgeAims(findScenario(id), sim.settings, sim.observation);
 
-function expectToSee(seen, { alarms, ...values }) {
-  expect(seen.alarms).toEqual(alarms);
-  for (const [key, [value, tolerance]] of Object.entries(values)) {
-    expect(Math.abs(seen[key] - value), `${key} is ${seen[key]}`).toBeLessThanOrEqual(tolerance);
-  }
-}
+describe.each(Object.entries(TABLE))('%s', (scenarioId, { sees, passes, fails }) => {
+  it('shows its problem', () => {
+    const { sim, run, hold } = startScenario(scenarioId);
+    run(180);
+    const { readings, settledStacks } = sim.observation;
+    const { ibwKg } = sim.settings;
+    const seen = {
+      ...readings,
+      mlPerKg: readings.vteMl / ibwKg,
+      smallestMlPerKg: Math.min(...settledStacks.map(({ vteMl }) => vteMl)) / ibwKg,
+      inspTimeS: settledStacks.at(-1).inspirationS,
+    };
+    if (sim.settings.muscleAmplitudeCmH2O === 0) hold('inspiratory');
+    const { alarms, ...values } = sees;
+    expect(sim.activeAlarms).toEqual(alarms);
+    for (const [key, value] of Object.entries(values)) {
+      expect(seen[key] ?? sim.readings[key], key).toBeCloseTo(value, key === 'vteMl' ? 0 : 1);
+    }
+  });
 
-it.each(TABLE)('$id shows its problem, and its answer works', ({ id, sees, answer, then }) => {
-  const session = start(findScenario(id).settings);
-  expectToSee(observe(session), sees);
-  expect(session.sim.change(answer)).toBeNull();
-  expectToSee(observe(session), then);
+  it('never has its aims met as it opens', () => {
+    for (let runSeconds = 0; runSeconds < 60; runSeconds++) {
+      expect(runCase({ scenarioId, runSeconds }).aimsMet).toBe(false);
+    }
+  });
+
+  it.each(passes)('passes on %j, whenever it is set', (answer) => {
+    for (const atS of [0, 7.3, 30, 61.1]) {
+      expect(runCase({ scenarioId, runSeconds: atS + 60, changes: [{ atS, ...answer }] }).aimsMet).toBe(true);
+    }
+  });
+
+  it.each(fails)('does not pass on %j', (answer, unmetValues) => {
+    const session = startScenario(scenarioId);
+    session.run(30);
+    session.sim.change(answer);
+    session.run(120);
+    session.hold('inspiratory');
+    const unmet = aimsOf(scenarioId, session).filter(({ isMet }) => !isMet);
+    expect(unmet.map(({ value }) => value)).toEqual(unmetValues);
+  });
 });
 
+it('words each aim as the specification has it', () => {
+  const texts = SCENARIOS.map(({ id }) => aimsOf(id, startScenario(id)).map(({ text }) => text));
+  expect(texts.map((list) => list.join('; ').replaceAll('\u00a0', ' '))).toEqual([
+    'Breaths of 6 to 8 mL/kg; Driving P ≤ 15 cmH₂O; Minute ventilation 5.5 to 9 L/min',
+    'Breaths of 5 to 7 mL/kg; Driving P ≤ 15 cmH₂O; Minute ventilation 6 to 10 L/min',
+    'Breaths of 5 to 8 mL/kg; One breath per effort',
+    'Breaths of 4 to 6.5 mL/kg; Pplat ≤ 30, Driving P ≤ 15 cmH₂O; Minute ventilation 8.5 to 12 L/min; PEEP ≥ 10 cmH₂O',
+    'Breaths of 5 to 8 mL/kg; One breath per effort',
+    'Breaths of 5 to 8 mL/kg; Auto-PEEP ≤ 3 cmH₂O; Pplat ≤ 30 cmH₂O; Minute ventilation 4 to 8 L/min',
+    'One breath per effort; Breaths of 5 to 8 mL/kg',
+    'One breath per effort; Breaths of 5 to 8 mL/kg; No flow starvation; Flow trigger ≤ 3 L/min',
+  ]);
+});
+
+it('judges only settled readings, and a hold since the last change', () => {
+  const session = startScenario('ards');
+  const values = () => aimsOf('ards', session).map(({ value }) => value);
+  session.sim.change({ tidalVolumeMl: 420, setRate: 24 });
+  session.run(30);
+  expect(values()).toEqual(['6.0', 'needs a hold', '10.1', '12']);
+  session.hold('inspiratory');
+  expect(values()).toEqual(['6.0', '27.0, 15.0', '10.1', '12']);
+  session.sim.change({ peepCmH2O: 10 });
+  expect(values()).toEqual(['measuring', 'needs a hold', 'measuring', '10']);
+  session.sim.change({ mode: 'PSV' });
+  session.run(21);
+  expect(values()).toEqual(['no breaths', 'needs a hold', 'no breaths', '10']);
+});
+
+it('counts timed breaths and second triggers against one breath per effort', () => {
+  const stacking = startScenario('double-triggering');
+  stacking.run(30);
+  expect(aimsOf('double-triggering', stacking)[0].value).toBe('extra breaths');
+  const paced = startScenario('simv-without-support');
+  paced.sim.change({ mode: 'VC_CMV', setRate: 30 });
+  paced.run(60);
+  expect(aimsOf('simv-without-support', paced)[1].value).toContain('extra breaths');
+});
+
+it('lets no hold spoil one breath per effort', () => {
+  const session = startScenario('breathing-trial');
+  session.sim.change({ mode: 'PSV', pressureSupportCmH2O: 12 });
+  session.run(30);
+  session.hold('expiratory');
+  session.run(6);
+  expect(aimsOf('breathing-trial', session)[1].value).toBe('yes');
+});
+
+it.each([{ ibwKg: 70 }, { complianceMlPerCmH2O: 46 }, { patientRate: 16 }])(
+  'is not met on another patient: %j',
+  (other) => {
+    const changes = [{ atS: 0, tidalVolumeMl: 420, setRate: 18, ...other }];
+    expect(runCase({ scenarioId: 'oversized-breaths', runSeconds: 60, changes }).aimsMet).toBe(false);
+  },
+);
+
 it('has eight scenarios that cover every mode and difficulty', () => {
-  expect(SCENARIOS.map(({ id }) => id)).toEqual(TABLE.map(({ id }) => id));
+  expect(SCENARIOS.map(({ id }) => id)).toEqual(Object.keys(TABLE));
   expect(new Set(SCENARIOS.map(({ settings }) => settings.mode)).size).toBe(5);
   expect(new Set(SCENARIOS.map(({ difficulty }) => difficulty)).size).toBe(3);
   for (const { learningPoints } of SCENARIOS) expect([2, 3, 4]).toContain(learningPoints.length);

@@ -1,21 +1,29 @@
 import { withChange } from '../settings/conflicts';
-import { NEW_CASE } from '../settings/fields';
+import { keysOf, NEW_CASE } from '../settings/fields';
 import type { Settings } from '../settings/settings';
+import type { Aim } from './aims';
 
 export type Difficulty = 'basic' | 'intermediate' | 'advanced';
 
+/** Its texts give volumes per kg, which hold in either volume unit. */
 export interface Scenario {
   readonly id: string;
   readonly title: string;
   /** The clinical picture in one line. */
   readonly summary: string;
   readonly difficulty: Difficulty;
-  /** What to look at and what to aim for. It gives volumes per kg, which hold in either volume unit. */
+  /** What to look at. */
   readonly description: string;
+  readonly aims: readonly Aim[];
+  /** Whatever one of these says that the app does, learning-points.spec.ts proves. */
   readonly learningPoints: readonly string[];
   /** The patient, and the settings that the learner is asked to improve. */
   readonly settings: Settings;
 }
+
+const FIVE_TO_EIGHT_ML_PER_KG: Aim = { kind: 'volumePerKg', min: 5, max: 8 };
+const SAFE_DRIVING_PRESSURE: Aim = { kind: 'hold', max: { drivingPressureCmH2O: 15 } };
+const ONE_BREATH_PER_EFFORT: Aim = { kind: 'oneBreathPerEffort' };
 
 export const SCENARIOS: readonly Scenario[] = [
   {
@@ -23,9 +31,8 @@ export const SCENARIOS: readonly Scenario[] = [
     title: 'Oversized breaths after surgery',
     summary: 'A small, sedated patient just back from theatre.',
     difficulty: 'basic',
-    description:
-      'Check the tidal volume against ideal body weight, then do an inspiratory hold. ' +
-      'Aim for 6 to 8 mL/kg and a driving pressure of 15 or less, and keep minute ventilation near 7 L/min.',
+    description: 'Check Vte against ideal body weight, then do an inspiratory hold.',
+    aims: [{ kind: 'volumePerKg', min: 6, max: 8 }, SAFE_DRIVING_PRESSURE, { kind: 'minuteVent', min: 5.5, max: 9 }],
     learningPoints: [
       'Size the breath to ideal body weight: the same volume is far more per kg in a short patient.',
       'Driving pressure is tidal volume divided by compliance, so it falls in step with the breath.',
@@ -44,9 +51,8 @@ export const SCENARIOS: readonly Scenario[] = [
     title: 'Stiff lungs on pressure control',
     summary: 'Pneumonia has lowered compliance overnight.',
     difficulty: 'basic',
-    description:
-      'The pressures look gentle, so watch Vte and minute ventilation. ' +
-      'Ideal body weight is 55 kg: aim for about 6 mL/kg and 7 L/min, with a driving pressure of 15 or less.',
+    description: 'The pressures look gentle, so watch Vte and minute ventilation.',
+    aims: [{ kind: 'volumePerKg', min: 5, max: 7 }, SAFE_DRIVING_PRESSURE, { kind: 'minuteVent', min: 6, max: 10 }],
     learningPoints: [
       'Pressure control fixes the pressure; the volume depends on the lungs. Lower compliance and Vte falls while PIP stays put.',
       'Once inspiratory flow has reached zero, a longer Ti adds no volume.',
@@ -65,21 +71,20 @@ export const SCENARIOS: readonly Scenario[] = [
   {
     id: 'breathing-trial',
     title: 'Spontaneous breathing trial',
-    summary: 'Awake and recovering, on a trial of CPAP.',
+    summary: 'Awake and working hard, on a trial of CPAP.',
     difficulty: 'basic',
-    description:
-      'Judge whether this trial passes: RR total divided by Vte in litres should stay under 105. ' +
-      'To see one fail, set compliance to 30, effort amplitude to 8 and effort rate to 32.',
+    description: 'Divide RR total by Vte in litres to judge the trial, then give the help that is needed.',
+    aims: [FIVE_TO_EIGHT_ML_PER_KG, ONE_BREATH_PER_EFFORT],
     learningPoints: [
-      'On CPAP the pressure trace is flat: the patient moves all of the gas.',
-      'A failing trial is fast and shallow, and minute ventilation alone can hide it.',
-      'CPAP has no backup here: take the effort away and only the apnoea alarm answers.',
+      'RR total over Vte in litres is the rapid shallow breathing index. Above about 105 it predicts failure; this trial opens at 163.',
+      'Minute ventilation looks normal and no alarm sounds: both miss the failure.',
+      'End a failing trial and give pressure support. A real patient would then slow down; this one cannot, as drive is fixed here.',
     ],
     settings: withChange(NEW_CASE, {
-      complianceMlPerCmH2O: 54,
-      resistanceCmH2OPerLPerS: 13,
-      muscleAmplitudeCmH2O: 12,
-      patientRate: 16,
+      complianceMlPerCmH2O: 25,
+      resistanceCmH2OPerLPerS: 18,
+      muscleAmplitudeCmH2O: 16,
+      patientRate: 34,
       inspTimeFraction: 0.4,
       mode: 'CPAP',
     }),
@@ -89,13 +94,17 @@ export const SCENARIOS: readonly Scenario[] = [
     title: 'ARDS',
     summary: 'Septic and deeply sedated, with stiff, wet lungs.',
     difficulty: 'intermediate',
-    description:
-      'Do an inspiratory hold and read Pplat and driving pressure. ' +
-      'Aim for about 6 mL/kg, Pplat under 30 and a driving pressure of 15 or less, and keep minute ventilation near 10 L/min.',
+    description: 'Do an inspiratory hold, and read Pplat and driving pressure.',
+    aims: [
+      { kind: 'volumePerKg', min: 4, max: 6.5 },
+      { kind: 'hold', max: { pplatCmH2O: 30, drivingPressureCmH2O: 15 } },
+      { kind: 'minuteVent', min: 8.5, max: 12 },
+      { kind: 'setting', key: 'peepCmH2O', min: 10 },
+    ],
     learningPoints: [
       'With low compliance, even 8 mL/kg can take Pplat above 30.',
-      'A smaller breath lowers Pplat and driving pressure together.',
-      'After raising the rate, check with an expiratory hold that no gas is trapped.',
+      'A smaller breath lowers Pplat and driving pressure together. After raising the rate, check that no gas is trapped.',
+      'Less PEEP lowers Pplat but is no cure: real lungs would collapse, which this model cannot show.',
     ],
     settings: withChange(NEW_CASE, {
       complianceMlPerCmH2O: 28,
@@ -112,13 +121,12 @@ export const SCENARIOS: readonly Scenario[] = [
     title: 'SIMV without support',
     summary: 'Weak and breathing fast between mandatory breaths.',
     difficulty: 'intermediate',
-    description:
-      'Compare the mandatory breaths with those that the patient takes between them. ' +
-      'Ideal body weight is 70 kg: aim for spontaneous breaths of at least 5 mL/kg, without raising the set rate.',
+    description: 'Compare the mandatory breaths with those that the patient takes between them.',
+    aims: [FIVE_TO_EIGHT_ML_PER_KG, ONE_BREATH_PER_EFFORT],
     learningPoints: [
       'SIMV guarantees only the mandatory breaths; the others get just the pressure support that you set.',
       'Vte changes from breath to breath, so read the volume trace as well as the number.',
-      'Pressure support enlarges the spontaneous breaths and leaves the mandatory rate as it is.',
+      'A higher set rate leaves the breaths in between as small as they were. Pressure support enlarges them.',
     ],
     settings: withChange(NEW_CASE, {
       complianceMlPerCmH2O: 40,
@@ -134,24 +142,28 @@ export const SCENARIOS: readonly Scenario[] = [
   {
     id: 'severe-asthma',
     title: 'Severe asthma',
-    summary: 'Just intubated and paralysed, with tight airways.',
+    summary: 'Just intubated, and ventilated as fast as they were bagged.',
     difficulty: 'intermediate',
-    description:
-      'See whether expiratory flow reaches zero before the next breath, then do both holds. ' +
-      'Aim for an auto-PEEP of 1 or less, and accept a low minute ventilation.',
+    description: 'See whether expiratory flow reaches zero before the next breath, then do both holds.',
+    aims: [
+      FIVE_TO_EIGHT_ML_PER_KG,
+      { kind: 'autoPeep', max: 3 },
+      { kind: 'hold', max: { pplatCmH2O: 30 } },
+      { kind: 'minuteVent', min: 4, max: 8 },
+    ],
     learningPoints: [
-      'Flow that has not returned to zero means trapped gas, which lifts the volume trace off its baseline.',
-      'A wide gap between PIP and Pplat is resistance, not stiff lungs.',
-      'A lower rate lengthens expiration far more than a faster inspiratory flow does.',
+      'Flow that has not returned to zero means trapped gas, which raises total PEEP and Pplat with it.',
+      'A smaller breath is not enough. A lower rate lengthens expiration far more than a faster inspiratory flow does.',
+      'At 6.4 mL/kg, 12/min and a flow of 80, PIP is still 52.6 with a Pplat of 15.3: the gap is resistance.',
+      'That is why the pressure limit is at 60. At 40, those breaths would be cut.',
     ],
     settings: withChange(NEW_CASE, {
-      complianceMlPerCmH2O: 60,
-      resistanceCmH2OPerLPerS: 35,
-      tidalVolumeMl: 550,
-      setRate: 26,
-      flowPattern: 'decelerating',
-      peakFlowLpm: 45,
-      peepCmH2O: 0,
+      complianceMlPerCmH2O: 45,
+      resistanceCmH2OPerLPerS: 28,
+      tidalVolumeMl: 700,
+      setRate: 30,
+      peakFlowLpm: 50,
+      highPressureCmH2O: 60,
     }),
   },
   {
@@ -159,22 +171,22 @@ export const SCENARIOS: readonly Scenario[] = [
     title: 'COPD with missed efforts',
     summary: 'Uneasy on generous support, despite a slow rate.',
     difficulty: 'advanced',
-    description:
-      'Compare RR total with the effort rate, and look for bumps in the flow trace that start no breath. ' +
-      'Aim for one breath for every effort.',
+    description: 'Look for bumps in the expiratory flow that start no breath.',
+    aims: [ONE_BREATH_PER_EFFORT, FIVE_TO_EIGHT_ML_PER_KG],
     learningPoints: [
       'RR total counts breaths, not efforts: a calm rate can hide a patient who breathes twice as fast.',
-      'An effort must overcome auto-PEEP before it can trigger.',
-      'Less support and a higher cycle-off shorten the breath and leave time to exhale.',
+      'Too much support and late cycling make a large, long breath, and the next effort meets a lung that is still emptying.',
+      'A lighter trigger does not help. Less support and a higher cycle-off shorten the breath and leave time to exhale.',
+      'At the bedside added PEEP can help too. This model has no flow limitation, so it cannot show that.',
     ],
     settings: withChange(NEW_CASE, {
-      complianceMlPerCmH2O: 60,
+      complianceMlPerCmH2O: 80,
       resistanceCmH2OPerLPerS: 22,
+      ibwKg: 62,
       muscleAmplitudeCmH2O: 6,
-      patientRate: 22,
+      patientRate: 20,
       mode: 'PSV',
       pressureSupportCmH2O: 18,
-      cycleOffPercent: 10,
     }),
   },
   {
@@ -182,17 +194,22 @@ export const SCENARIOS: readonly Scenario[] = [
     title: 'Double triggering',
     summary: 'Strong, long efforts against short, small breaths.',
     difficulty: 'advanced',
-    description:
-      'Look for breaths that come in pairs, and at how high the volume trace climbs. ' +
-      'Aim for one breath per effort, without raising the tidal volume.',
+    description: 'Look for breaths that come in pairs, and compare Vte with the set volume.',
+    aims: [
+      ONE_BREATH_PER_EFFORT,
+      FIVE_TO_EIGHT_ML_PER_KG,
+      { kind: 'noFlowStarvation' },
+      { kind: 'setting', key: 'triggerSensitivityLpm', max: 3 },
+    ],
     learningPoints: [
-      'An effort that outlasts the inspiration triggers a second breath on top of the first.',
-      'Stacked breaths nearly double the volume in the lungs, whatever is set.',
-      'A lower, decelerating flow lengthens inspiration until it matches the effort.',
+      'An effort that outlasts the inspiration triggers a second breath on top of the first, and nearly doubles the volume.',
+      'A lower flow ends the pairs but starves the patient: the pressure trace is scooped out.',
+      'A stiff trigger only hides the pairs: the effort still outlasts the breath.',
+      'A larger breath within 8 mL/kg, a pressure mode, or treating the drive helps.',
     ],
     settings: withChange(NEW_CASE, {
       complianceMlPerCmH2O: 35,
-      ibwKg: 60,
+      ibwKg: 66,
       muscleAmplitudeCmH2O: 12,
       patientRate: 18,
       inspTimeFraction: 0.45,
@@ -206,4 +223,9 @@ export const SCENARIOS: readonly Scenario[] = [
 
 export function findScenario(id: string | null): Scenario | undefined {
   return SCENARIOS.find((scenario) => scenario.id === id);
+}
+
+/** A scenario's story and aims hold only for its own lungs and effort. */
+export function isOwnPatient(scenario: Scenario, settings: Settings): boolean {
+  return keysOf('lung', 'effort').every((key) => settings[key] === scenario.settings[key]);
 }

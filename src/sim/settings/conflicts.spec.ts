@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { inverseRatio, proposeChange, withChange } from './conflicts';
 import { NEW_CASE } from './fields';
+import { groupSettings, readGroupedSettings } from './grouped-settings';
 
 const from = (changes) => withChange(NEW_CASE, changes);
 
@@ -37,4 +38,20 @@ it('moves a default low-Vte limit with VT and mode, and leaves an edited one', (
   expect(from({ mode: 'PSV' }).lowVteMl).toBe(150);
   expect(withChange(from({ mode: 'PSV' }), { mode: 'VC_SIMV' }).lowVteMl).toBe(250);
   expect(withChange(from({ lowVteMl: 300 }), { tidalVolumeMl: 400 }).lowVteMl).toBe(300);
+});
+
+it('remembers an edited low-Vte limit that meets its default on the way, also when stored', () => {
+  const met = withChange(from({ lowVteMl: 300 }), { tidalVolumeMl: 600 });
+  for (const settings of [met, readGroupedSettings(groupSettings(met))]) {
+    expect(withChange(settings, { tidalVolumeMl: 400 }).lowVteMl).toBe(300);
+  }
+});
+
+it.each([
+  [250, false],
+  [260, true],
+])('without the flag, takes a stored limit of %s as edited: %s', (lowVteMl, isEdited) => {
+  const { isLowVteEdited, ...limits } = groupSettings(NEW_CASE).alarmLimits;
+  const stored = { ...groupSettings(NEW_CASE), alarmLimits: { ...limits, lowVteMl } };
+  expect([isLowVteEdited, readGroupedSettings(stored).isLowVteEdited]).toEqual([false, isEdited]);
 });

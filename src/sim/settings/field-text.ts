@@ -1,4 +1,5 @@
 import { FIELDS, isChoiceKey, type Choice, type Quantity } from './fields';
+import { MODES } from './modes';
 import type { FieldKey, Mode } from './settings';
 
 export type VolumeUnit = 'mL' | 'L';
@@ -42,7 +43,7 @@ export function formatSetting(key: FieldKey, value: number | string, volumeUnit:
 }
 
 export function modeLabel(mode: Mode): string {
-  return formatSetting('mode', mode, 'mL');
+  return MODES[mode].label;
 }
 
 function rangeMessage(quantity: Quantity, volumeUnit: VolumeUnit): string {

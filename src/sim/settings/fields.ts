@@ -1,4 +1,5 @@
-import type { ChoiceKey, FieldKey, GroupedSettings, Mode, NumberKey, Settings } from './settings';
+import { MODE_KEYS, MODES } from './modes';
+import type { ChoiceKey, FieldKey, GroupedSettings, NumberKey, Settings } from './settings';
 
 /** A number that the user can set. */
 export interface Quantity {
@@ -17,9 +18,9 @@ export interface Quantity {
 interface Field<Value> {
   readonly group: keyof GroupedSettings;
   readonly label: string;
+  /** As its tile has it. */
+  readonly shortLabel: string;
   readonly initial: Value;
-  /** The modes that use it; all of them when absent. */
-  readonly modes?: readonly Mode[];
   /** It has no effect on pressure, flow or volume. */
   readonly isInert?: true;
 }
@@ -27,113 +28,106 @@ interface Field<Value> {
 export interface Choice<Value extends string = string> {
   readonly value: Value;
   readonly label: string;
+  /** As a tile has it, where the label is too long. */
+  readonly shortLabel?: string;
 }
 
 type NumberField = Field<number> & Quantity;
 type ChoiceField<Value extends string> = Field<Value> & { readonly choices: readonly Choice<Value>[] };
 type FieldTable = Record<NumberKey, NumberField> & { [Key in ChoiceKey]: ChoiceField<Settings[Key]> };
 
-const VOLUME_MODES: readonly Mode[] = ['VC_CMV', 'VC_SIMV'];
-const SUPPORT_MODES: readonly Mode[] = ['VC_SIMV', 'PSV'];
-
-/** Every setting, in the order that the panels show them. */
+/** Every setting. The mode table says which of the ventilator's a mode uses. */
 // prettier-ignore
 export const FIELDS: Readonly<FieldTable> = {
   mode: {
-    group: 'vent', label: 'Mode', initial: 'VC_CMV',
-    choices: [
-      { value: 'VC_CMV', label: 'VC-CMV' },
-      { value: 'PC_CMV', label: 'PC-CMV' },
-      { value: 'VC_SIMV', label: 'VC-SIMV' },
-      { value: 'PSV', label: 'PSV' },
-      { value: 'CPAP', label: 'CPAP' },
-    ],
+    group: 'vent', label: 'Mode', shortLabel: 'Mode', initial: 'VC_CMV',
+    choices: MODE_KEYS.map((value) => ({ value, label: MODES[value].label })),
   },
   tidalVolumeMl: {
-    group: 'vent', label: 'Tidal volume', unit: 'mL', modes: VOLUME_MODES,
+    group: 'vent', label: 'Tidal volume', shortLabel: 'VT', unit: 'mL',
     min: 200, max: 1000, step: 10, decimals: 0, initial: 500,
   },
   inspPressureCmH2O: {
-    group: 'vent', label: 'Pressure above PEEP', unit: 'cmH₂O', modes: ['PC_CMV'],
+    group: 'vent', label: 'Pressure above PEEP', shortLabel: 'Pressure', unit: 'cmH₂O',
     min: 5, max: 40, step: 1, decimals: 0, initial: 15,
   },
   inspTimeS: {
-    group: 'vent', label: 'Inspiratory time', unit: 's', modes: ['PC_CMV'],
+    group: 'vent', label: 'Inspiratory time', shortLabel: 'Ti', unit: 's',
     min: 0.4, max: 3, step: 0.1, decimals: 2, initial: 1,
   },
   setRate: {
-    group: 'vent', label: 'Set rate', unit: '/min', modes: [...VOLUME_MODES, 'PC_CMV'],
+    group: 'vent', label: 'Set rate', shortLabel: 'Rate', unit: '/min',
     min: 4, max: 40, step: 1, decimals: 0, initial: 15,
   },
   peakFlowLpm: {
-    group: 'vent', label: 'Peak flow', unit: 'L/min', modes: VOLUME_MODES,
+    group: 'vent', label: 'Peak flow', shortLabel: 'Flow', unit: 'L/min',
     min: 20, max: 100, step: 1, decimals: 0, initial: 60,
   },
   flowPattern: {
-    group: 'vent', label: 'Flow pattern', modes: VOLUME_MODES, initial: 'square',
+    group: 'vent', label: 'Flow pattern', shortLabel: 'Pattern', initial: 'square',
     choices: [
       { value: 'square', label: 'Square' },
-      { value: 'decelerating', label: 'Decelerating' },
+      { value: 'decelerating', label: 'Decelerating', shortLabel: 'Decel.' },
     ],
   },
   pressureSupportCmH2O: {
-    group: 'vent', label: 'Pressure support', unit: 'cmH₂O', modes: SUPPORT_MODES,
+    group: 'vent', label: 'Pressure support', shortLabel: 'PS', unit: 'cmH₂O',
     min: 0, max: 30, step: 1, decimals: 0, initial: 10,
   },
   cycleOffPercent: {
-    group: 'vent', label: 'Cycle-off', unit: '%', modes: SUPPORT_MODES,
+    group: 'vent', label: 'Cycle-off', shortLabel: 'Cycle-off', unit: '%',
     min: 5, max: 80, step: 5, decimals: 0, initial: 25,
   },
   peepCmH2O: {
-    group: 'vent', label: 'PEEP', unit: 'cmH₂O',
+    group: 'vent', label: 'PEEP', shortLabel: 'PEEP', unit: 'cmH₂O',
     min: 0, max: 24, step: 1, decimals: 0, initial: 5,
   },
   fio2: {
-    group: 'vent', label: 'FiO₂', unit: '', isFraction: true, isInert: true,
+    group: 'vent', label: 'FiO₂', shortLabel: 'FiO₂', unit: '', isFraction: true, isInert: true,
     min: 0.21, max: 1, step: 0.01, decimals: 2, initial: 0.4,
   },
   triggerSensitivityLpm: {
-    group: 'vent', label: 'Flow trigger', unit: 'L/min',
+    group: 'vent', label: 'Flow trigger', shortLabel: 'Trigger', unit: 'L/min',
     min: 0.5, max: 10, step: 0.5, decimals: 1, initial: 2,
   },
   highPressureCmH2O: {
-    group: 'alarmLimits', label: 'High pressure limit', unit: 'cmH₂O',
+    group: 'alarmLimits', label: 'High pressure limit', shortLabel: 'High pressure', unit: 'cmH₂O',
     min: 15, max: 60, step: 1, decimals: 0, initial: 40,
   },
   lowVteMl: {
-    group: 'alarmLimits', label: 'Low Vte limit', unit: 'mL', isInert: true,
+    group: 'alarmLimits', label: 'Low Vte limit', shortLabel: 'Low Vte', unit: 'mL', isInert: true,
     min: 50, max: 1000, step: 10, decimals: 0, initial: 250,
   },
   highRr: {
-    group: 'alarmLimits', label: 'High rate limit', unit: '/min', isInert: true,
+    group: 'alarmLimits', label: 'High rate limit', shortLabel: 'High rate', unit: '/min', isInert: true,
     min: 10, max: 60, step: 1, decimals: 0, initial: 35,
   },
   lowMinuteVentLpm: {
-    group: 'alarmLimits', label: 'Low minute ventilation limit', unit: 'L/min', isInert: true,
+    group: 'alarmLimits', label: 'Low minute ventilation limit', shortLabel: 'Low min. vent.', unit: 'L/min', isInert: true,
     min: 0.5, max: 20, step: 0.5, decimals: 1, initial: 3,
   },
   complianceMlPerCmH2O: {
-    group: 'lung', label: 'Compliance', unit: 'mL/cmH₂O',
+    group: 'lung', label: 'Compliance', shortLabel: 'Compliance', unit: 'mL/cmH₂O',
     min: 5, max: 150, step: 1, decimals: 1, initial: 50,
   },
   resistanceCmH2OPerLPerS: {
-    group: 'lung', label: 'Resistance', unit: 'cmH₂O/L/s',
+    group: 'lung', label: 'Resistance', shortLabel: 'Resistance', unit: 'cmH₂O/L/s',
     min: 2, max: 50, step: 1, decimals: 1, initial: 10,
   },
   muscleAmplitudeCmH2O: {
-    group: 'effort', label: 'Effort amplitude', unit: 'cmH₂O',
+    group: 'effort', label: 'Effort amplitude', shortLabel: 'Effort', unit: 'cmH₂O',
     min: 0, max: 20, step: 1, decimals: 1, initial: 0,
   },
   patientRate: {
-    group: 'effort', label: 'Effort rate', unit: '/min',
+    group: 'effort', label: 'Effort rate', shortLabel: 'Effort rate', unit: '/min',
     min: 0, max: 40, step: 1, decimals: 0, initial: 15,
   },
   inspTimeFraction: {
-    group: 'effort', label: 'Effort fraction', unit: '', isFraction: true,
+    group: 'effort', label: 'Effort fraction', shortLabel: 'Effort fraction', unit: '', isFraction: true,
     min: 0.2, max: 0.5, step: 0.01, decimals: 2, initial: 0.33,
   },
   ibwKg: {
-    group: 'lung', label: 'Ideal body weight', unit: 'kg', isInert: true,
+    group: 'lung', label: 'Ideal body weight', shortLabel: 'IBW', unit: 'kg', isInert: true,
     min: 30, max: 120, step: 1, decimals: 1, initial: 70,
   },
 };
@@ -144,8 +138,8 @@ export function isChoiceKey(key: FieldKey): key is ChoiceKey {
   return 'choices' in FIELDS[key];
 }
 
-export function isUsedInMode(key: FieldKey, mode: Mode): boolean {
-  return FIELDS[key].modes?.includes(mode) ?? true;
+export function keysOf(...groups: readonly (keyof GroupedSettings)[]): FieldKey[] {
+  return FIELD_KEYS.filter((key) => groups.includes(FIELDS[key].group));
 }
 
 /** Builds settings field by field. The caller answers for each value's type. */

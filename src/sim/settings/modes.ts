@@ -1,95 +1,78 @@
-import type { Mode, Settings } from './settings';
-
-const MAX_SUPPORTED_BREATH_S = 3;
-const DECELERATING_END_FRACTION = 0.5;
+import type { FieldKey, Mode, Settings } from './settings';
 
 export const ML_PER_S_PER_LPM = 1000 / 60;
 
+const DECELERATING_END_FRACTION = 0.5;
+
+/** Whether every breath is mandatory, one in each period is, or none is. */
 export type Schedule = 'continuous' | 'intermittent' | 'none';
 
-export const SCHEDULES: Readonly<Record<Mode, Schedule>> = {
-  VC_CMV: 'continuous',
-  PC_CMV: 'continuous',
-  VC_SIMV: 'intermittent',
-  PSV: 'none',
-  CPAP: 'none',
+interface ModeRule {
+  readonly label: string;
+  /** Its name in full. */
+  readonly description: string;
+  readonly schedule: Schedule;
+  /** What its mandatory breaths fix. Spontaneous breaths always fix the pressure. */
+  readonly controlVariable: 'volume' | 'pressure';
+  /** Whether its spontaneous breaths get pressure support. */
+  readonly hasSupport: boolean;
+  /** The settings that it uses, in the order of their tiles. The others keep their values. */
+  readonly controls: readonly FieldKey[];
+}
+
+/** All that sets one mode apart from another. */
+// prettier-ignore
+export const MODES: Readonly<Record<Mode, ModeRule>> = {
+  VC_CMV: {
+    label: 'VC-CMV', description: 'Volume control',
+    schedule: 'continuous', controlVariable: 'volume', hasSupport: false,
+    controls: ['tidalVolumeMl', 'setRate', 'peepCmH2O', 'fio2', 'peakFlowLpm', 'flowPattern', 'triggerSensitivityLpm'],
+  },
+  PC_CMV: {
+    label: 'PC-CMV', description: 'Pressure control',
+    schedule: 'continuous', controlVariable: 'pressure', hasSupport: false,
+    controls: ['inspPressureCmH2O', 'setRate', 'peepCmH2O', 'fio2', 'inspTimeS', 'triggerSensitivityLpm'],
+  },
+  VC_SIMV: {
+    label: 'VC-SIMV', description: 'Volume control, with support between breaths',
+    schedule: 'intermittent', controlVariable: 'volume', hasSupport: true,
+    controls: [
+      'tidalVolumeMl', 'setRate', 'peepCmH2O', 'fio2', 'peakFlowLpm',
+      'flowPattern', 'triggerSensitivityLpm', 'pressureSupportCmH2O', 'cycleOffPercent',
+    ],
+  },
+  PSV: {
+    label: 'PSV', description: 'Pressure support',
+    schedule: 'none', controlVariable: 'pressure', hasSupport: true,
+    controls: ['pressureSupportCmH2O', 'cycleOffPercent', 'peepCmH2O', 'fio2', 'triggerSensitivityLpm'],
+  },
+  CPAP: {
+    label: 'CPAP', description: 'Continuous pressure, with no support',
+    schedule: 'none', controlVariable: 'pressure', hasSupport: false,
+    controls: ['peepCmH2O', 'fio2', 'triggerSensitivityLpm'],
+  },
 };
 
-/** What the ventilator imposes at the airway: either a pressure or a flow. */
-export interface Drive {
-  readonly controls: 'pressure' | 'flow';
-  readonly peepCmH2O: number;
-  readonly abovePeepCmH2O: number;
-  readonly startFlowMlPerS: number;
-  readonly flowSlopeMlPerS2: number;
+export const MODE_KEYS = Object.keys(MODES) as readonly Mode[];
+
+export function hasSetRate(mode: Mode): boolean {
+  return MODES[mode].schedule !== 'none';
 }
 
-/** One inspiration, fixed when it starts so that later changes leave it alone. */
-export interface Inspiration {
-  readonly drive: Drive;
-  readonly maxDurationS: number;
-  /** It ends when flow falls to this share of its peak; null when only time ends it. */
-  readonly cycleOffFraction: number | null;
-  readonly highPressureCmH2O: number;
-}
-
-/** A mode is no more than the inspirations and the schedule that it hands to the breath cycle. */
-export interface ModePlan {
-  readonly schedule: Schedule;
-  readonly periodS: number;
-  readonly triggerMlPerS: number;
-  readonly mandatory: Inspiration;
-  readonly supported: Inspiration;
-  readonly expiration: Drive;
-  readonly occlusion: Drive;
-}
-
-export function planMode(settings: Settings): ModePlan {
-  const { mode, peepCmH2O, highPressureCmH2O } = settings;
-  const supportCmH2O = mode === 'CPAP' ? 0 : settings.pressureSupportCmH2O;
-  return {
-    schedule: SCHEDULES[mode],
-    periodS: 60 / settings.setRate,
-    triggerMlPerS: settings.triggerSensitivityLpm * ML_PER_S_PER_LPM,
-    mandatory: {
-      drive: mode === 'PC_CMV' ? pressureDrive(peepCmH2O, settings.inspPressureCmH2O) : volumeDrive(settings),
-      maxDurationS: mandatoryInspTimeS(settings),
-      cycleOffFraction: null,
-      highPressureCmH2O,
-    },
-    supported: {
-      drive: pressureDrive(peepCmH2O, supportCmH2O),
-      maxDurationS: MAX_SUPPORTED_BREATH_S,
-      // With no support to withdraw, cycling early would only count one breath as two.
-      cycleOffFraction: supportCmH2O === 0 ? 0 : settings.cycleOffPercent / 100,
-      highPressureCmH2O,
-    },
-    expiration: pressureDrive(peepCmH2O, 0),
-    occlusion: flowDrive(peepCmH2O, 0, 0),
-  };
-}
-
-/** Ti of a mandatory breath: set in pressure control, derived from VT and flow otherwise. */
+/** Ti of a mandatory breath: set in pressure control, and VT over the mean flow in volume control. */
 export function mandatoryInspTimeS(settings: Settings): number {
-  if (settings.mode === 'PC_CMV') return settings.inspTimeS;
-  const meanFlowLpm = (settings.peakFlowLpm * (1 + endFlowFraction(settings))) / 2;
+  if (MODES[settings.mode].controlVariable === 'pressure') return settings.inspTimeS;
+  const meanFlowLpm = (settings.peakFlowLpm + endFlowLpm(settings)) / 2;
   return settings.tidalVolumeMl / (meanFlowLpm * ML_PER_S_PER_LPM);
 }
 
-function endFlowFraction({ flowPattern }: Settings): number {
-  return flowPattern === 'decelerating' ? DECELERATING_END_FRACTION : 1;
+/** The flow with which a volume-controlled breath ends. */
+export function endFlowLpm({ flowPattern, peakFlowLpm }: Settings): number {
+  return flowPattern === 'decelerating' ? DECELERATING_END_FRACTION * peakFlowLpm : peakFlowLpm;
 }
 
-function volumeDrive(settings: Settings): Drive {
-  const peakMlPerS = settings.peakFlowLpm * ML_PER_S_PER_LPM;
-  const slopeMlPerS2 = (peakMlPerS * (endFlowFraction(settings) - 1)) / mandatoryInspTimeS(settings);
-  return flowDrive(settings.peepCmH2O, peakMlPerS, slopeMlPerS2);
-}
-
-function flowDrive(peepCmH2O: number, startFlowMlPerS: number, flowSlopeMlPerS2: number): Drive {
-  return { controls: 'flow', peepCmH2O, abovePeepCmH2O: 0, startFlowMlPerS, flowSlopeMlPerS2 };
-}
-
-function pressureDrive(peepCmH2O: number, abovePeepCmH2O: number): Drive {
-  return { controls: 'pressure', peepCmH2O, abovePeepCmH2O, startFlowMlPerS: 0, flowSlopeMlPerS2: 0 };
+/** Ti : Te as the settings have it, in a mode with a set rate. */
+export function setInspToExpRatio(settings: Settings): number {
+  const inspTimeS = mandatoryInspTimeS(settings);
+  return inspTimeS / (60 / settings.setRate - inspTimeS);
 }

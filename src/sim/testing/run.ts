@@ -1,11 +1,15 @@
+import { isUnderWay } from '../engine/hold';
+import { findScenario } from '../scenarios/scenarios';
 import { withChange } from '../settings/conflicts';
 import { NEW_CASE } from '../settings/fields';
 import { Simulation } from '../simulation';
 
+export const startScenario = (id) => start({}, findScenario(id).settings);
+
 /** A simulation of New case with some changes, and a record of what it did. */
-export function start(changes = {}) {
+export function start(changes = {}, settings = NEW_CASE) {
   const events = [];
-  const sim = new Simulation(withChange(NEW_CASE, changes), (event) => events.push(event));
+  const sim = new Simulation(withChange(settings, changes), (event) => events.push(event));
   const samples = [];
   const breaths = [];
 
@@ -41,7 +45,7 @@ export function start(changes = {}) {
     alarmsRaised: () => events.filter((event) => event.kind === 'alarm').map((event) => event.field),
     hold(kind) {
       sim.toggleHold(kind);
-      while (sim.hold(kind).state !== 'idle') step();
+      while (isUnderWay(sim.hold(kind))) step();
       return sim.hold(kind).result;
     },
   };

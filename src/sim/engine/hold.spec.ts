@@ -1,0 +1,105 @@
+import { expect, it } from 'vitest';
+import { start } from '../testing/run';
+
+const KINDS = ['inspiratory', 'expiratory'];
+const TRAPPING = { complianceMlPerCmH2O: 60, resistanceCmH2OPerLPerS: 30, setRate: 30, highPressureCmH2O: 60 };
+const TRAPPED_CMH2O = 500 / 60 / Math.expm1(1.5 / 1.8);
+
+it('waits for the end of inspiration, stops flow for 0.5 s and stops the rate timer', () => {
+  const { sim, runTo, samples, startTimes } = start();
+  runTo(1);
+  sim.toggleHold('inspiratory');
+  runTo(4.49);
+  expect(sim.hold('inspiratory').state).toBe('waiting');
+  runTo(4.6);
+  sim.toggleHold('inspiratory');
+  expect(sim.hold('inspiratory').state).toBe('holding');
+  runTo(9);
+  const held = samples.filter(({ timeS }) => timeS > 4.505 && timeS < 4.995);
+  expect(new Set(held.map(({ flow }) => flow))).toEqual(new Set([0]));
+  expect(startTimes()).toEqual([0, 4, 8.5]);
+  expect(sim.readings.pplatCmH2O).toBeCloseTo(15 + 10 * Math.exp(-7), 6);
+  expect(sim.readings.drivingPressureCmH2O).toBeCloseTo(10, 9);
+});
+
+it.each(KINDS)('keeps an %s hold out of the averages', (kind) => {
+  const [held, plain] = [start(), start()];
+  held.run(5);
+  held.hold(kind);
+  held.runTo(17);
+  plain.runTo(17);
+  for (const key of ['rrTotal', 'minuteVentLpm', 'inspToExpRatio', 'meanPawCmH2O']) {
+    expect(held.sim.readings[key], key).toBeCloseTo(plain.sim.readings[key], 9);
+  }
+});
+
+it('reads total PEEP as the closed form gives it, and goes straight on into the breath', () => {
+  const { run, hold, samples, events } = start(TRAPPING);
+  run(121);
+  expect(hold('expiratory').pressureCmH2O).toBeCloseTo(5 + TRAPPED_CMH2O, 6);
+  const atEnd = samples.filter(({ timeS }) => Math.abs(timeS - 122.5) < 1e-9);
+  expect(atEnd.map(({ flow }) => Math.round(flow))).toEqual([0, 60]);
+  expect(events).toMatchObject([{ kind: 'hold', field: 'expiratory', from: '5' }]);
+});
+
+it.each(KINDS)('gives no %s reading during an effort', (kind) => {
+  const { sim, run, hold } = start({ muscleAmplitudeCmH2O: 6, patientRate: 20, inspTimeFraction: 0.5 });
+  run(20);
+  expect(hold(kind)).toBe('patientEffort');
+  expect(sim.readings.pplatCmH2O).toBeNull();
+});
+
+it('is cancelled by a second tap', () => {
+  const { sim, run, events } = start();
+  sim.toggleHold('inspiratory');
+  sim.toggleHold('inspiratory');
+  run(10);
+  expect(events).toEqual([]);
+});
+
+it.each(KINDS)('an %s hold lapses after 20 s, and says so until a breath comes', (kind) => {
+  const { sim, run, events } = start({ mode: 'PSV' });
+  sim.toggleHold(kind);
+  run(19.99);
+  expect(sim.hold(kind).state).toBe('waiting');
+  run(0.01);
+  expect(sim.hold(kind).state).toBe('lapsed');
+  sim.change({ mode: 'VC_CMV' });
+  run(5);
+  expect(sim.hold(kind).state).toBe('idle');
+  expect(events.filter((event) => event.kind === 'hold')).toEqual([]);
+});
+
+it.each([0.2, 0.7])('never reads a breath on older settings (change at %s s)', (changeS) => {
+  const { sim, runTo, events } = start();
+  sim.toggleHold('inspiratory');
+  runTo(changeS);
+  sim.change({ tidalVolumeMl: 300 });
+  runTo(6);
+  expect(sim.readings.drivingPressureCmH2O).toBeCloseTo(6, 9);
+  expect(sim.hold('inspiratory').isOld).toBe(false);
+  expect(events.filter(({ kind }) => kind === 'hold')).toHaveLength(1);
+});
+
+it('does not lapse for having passed over a slow breath', () => {
+  const { sim, runTo } = start({ setRate: 4 });
+  runTo(1);
+  sim.toggleHold('inspiratory');
+  runTo(15.2);
+  sim.change({ tidalVolumeMl: 300 });
+  runTo(32);
+  expect(sim.readings.drivingPressureCmH2O).toBeCloseTo(6, 9);
+});
+
+it('takes an expiratory hold again when a change overtakes it', () => {
+  const { sim, runTo, startTimes } = start(TRAPPING);
+  runTo(121);
+  sim.toggleHold('expiratory');
+  runTo(122.2);
+  sim.change({ peepCmH2O: 10 });
+  runTo(123);
+  expect(sim.hold('expiratory')).toMatchObject({ state: 'waiting', result: null });
+  runTo(126);
+  expect(sim.hold('expiratory').result.pressureCmH2O).toBeCloseTo(10 + TRAPPED_CMH2O, 6);
+  expect(startTimes().slice(-2)).toEqual([122.5, 125]);
+});

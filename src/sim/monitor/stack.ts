@@ -1,0 +1,59 @@
+import type { BreathStart } from '../engine/breath-cycle';
+import type { PatientState } from '../engine/patient';
+import type { Phase } from '../engine/phase';
+
+/** The totals of one breath and those stacked on it, until the next stack starts. Hold time is in none of them. */
+export class Stack {
+  breathCount = 0;
+  hasMandatoryBreath = false;
+  /** Breaths that were timed, or the second of their effort. */
+  extraBreathCount = 0;
+  unansweredEffortCount = 0;
+  wasCut = false;
+
+  inspirationS = 0;
+  expirationS = 0;
+  /** The area under the pressure trace. */
+  pressureCmH2OS = 0;
+  exhaledMl = 0;
+  /** The part of `exhaledMl` that left after its last breath started. */
+  vteMl = 0;
+  peakCmH2O = -Infinity;
+  /** The lowest that Paw stood above PEEP during an inspiration. */
+  lowestAbovePeepCmH2O = Infinity;
+
+  private peepCmH2O = 0;
+
+  get durationS(): number {
+    return this.inspirationS + this.expirationS;
+  }
+
+  addBreath({ isMandatory, isExtra, peepCmH2O }: BreathStart): void {
+    this.breathCount++;
+    if (isExtra) this.extraBreathCount++;
+    this.hasMandatoryBreath ||= isMandatory;
+    this.peepCmH2O = peepCmH2O;
+    this.vteMl = 0;
+  }
+
+  addSpan(from: PatientState, to: PatientState, phase: Phase): void {
+    const spanS = to.timeS - from.timeS;
+    this.peakCmH2O = Math.max(this.peakCmH2O, to.airwayCmH2O);
+    if (phase === 'inspiration') {
+      this.inspirationS += spanS;
+      this.lowestAbovePeepCmH2O = Math.min(this.lowestAbovePeepCmH2O, to.airwayCmH2O - this.peepCmH2O);
+    } else if (phase === 'expiration') {
+      this.expirationS += spanS;
+    } else {
+      return;
+    }
+    this.pressureCmH2OS += (spanS * (from.airwayCmH2O + to.airwayCmH2O)) / 2;
+    const leftMl = Math.max(0, from.volumeMl - to.volumeMl);
+    this.exhaledMl += leftMl;
+    this.vteMl += leftMl;
+  }
+}
+
+export function sumOf(stacks: readonly Stack[], part: (stack: Stack) => number): number {
+  return stacks.reduce((sum, stack) => sum + part(stack), 0);
+}

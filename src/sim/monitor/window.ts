@@ -1,0 +1,47 @@
+import { SAME_INSTANT_S } from '../tolerances';
+import type { Averages } from './readings';
+import { sumOf, type Stack } from './stack';
+
+const WINDOW_STACKS = 8;
+const SETTLED_STACKS = 3;
+const SETTLED_SPAN_S = 15;
+
+/** The stacks that the averages rest on. */
+export interface Window {
+  readonly stacks: readonly Stack[];
+  readonly isSettled: boolean;
+}
+
+/** The last eight of the finished stacks. */
+export function plainWindow(finished: readonly Stack[]): Window {
+  return judged(finished.slice(-WINDOW_STACKS));
+}
+
+/**
+ * From one mandatory breath to the latest, over the fewest periods that hold eight stacks. In a window of
+ * fixed length, the number of large breaths would swing the averages by a third.
+ */
+export function simvWindow(finished: readonly Stack[], opening: Stack): Window {
+  const periodStarts = [...finished, opening].flatMap((stack, index) => (stack.hasMandatoryBreath ? [index] : []));
+  if (periodStarts.length < 2) return { ...plainWindow(finished), isSettled: false };
+  const end = Math.max(...periodStarts);
+  const start = Math.max(periodStarts[0], ...periodStarts.filter((index) => end - index >= WINDOW_STACKS));
+  return judged(finished.slice(start, end));
+}
+
+export function averagesOf({ stacks }: Window): Averages {
+  const durationS = sumOf(stacks, (stack) => stack.durationS);
+  const expirationS = sumOf(stacks, (stack) => stack.expirationS);
+  return {
+    meanPawCmH2O: sumOf(stacks, (stack) => stack.pressureCmH2OS) / durationS,
+    rrTotal: (60 * sumOf(stacks, (stack) => stack.breathCount)) / durationS,
+    minuteVentLpm: (60 * sumOf(stacks, (stack) => stack.exhaledMl)) / 1000 / durationS,
+    // A rate change can start a breath at the very instant that the last inspiration ends.
+    inspToExpRatio: expirationS > 0 ? sumOf(stacks, (stack) => stack.inspirationS) / expirationS : null,
+  };
+}
+
+function judged(stacks: readonly Stack[]): Window {
+  const spanS = sumOf(stacks, (stack) => stack.durationS);
+  return { stacks, isSettled: stacks.length >= SETTLED_STACKS || spanS >= SETTLED_SPAN_S - SAME_INSTANT_S };
+}

@@ -1,0 +1,64 @@
+// What the learning points say that the app does, beyond the openings and answers in scenarios.spec.ts.
+import { expect, it } from 'vitest';
+import { runCase } from '../case-runner';
+import { startScenario } from '../testing/run';
+
+const settle = (scenarioId, change = {}) => runCase({ scenarioId, runSeconds: 120, changes: [{ atS: 0, ...change }] });
+const driving = ({ pplatCmH2O, peepTotalCmH2O }) => pplatCmH2O - peepTotalCmH2O;
+
+it('oversized breaths: driving pressure is VT over C, and the rate gives back the minute ventilation', () => {
+  const cured = settle('oversized-breaths', { tidalVolumeMl: 375, setRate: 24 });
+  expect(driving(cured)).toBeCloseTo(375 / 45, 3);
+  expect(cured.minuteVentLpm).toBeCloseTo(0.75 * 12, 3);
+});
+
+it('stiff lungs: volume follows compliance and not a longer Ti, and a high rate traps little', () => {
+  const stiffer = settle('stiff-lungs', { complianceMlPerCmH2O: 12 });
+  expect(stiffer).toMatchObject({ pipCmH2O: 16, vteMl: expect.closeTo(96, 0) });
+  for (const inspTimeS of [2, 2.5]) expect(settle('stiff-lungs', { inspTimeS }).vteMl).toBeCloseTo(24 * 8, 0);
+  expect(settle('stiff-lungs', { inspPressureCmH2O: 14, setRate: 30 }).autoPeepCmH2O).toBeLessThan(1);
+});
+
+it('breathing trial: the index is 163, and support does not slow the patient', () => {
+  const { rrTotal, vteMl } = settle('breathing-trial');
+  expect(Math.round(rrTotal / (vteMl / 1000))).toBe(163);
+  expect(settle('breathing-trial', { mode: 'PSV', pressureSupportCmH2O: 12 }).rrTotal).toBeCloseTo(34, 3);
+});
+
+it('ARDS: a smaller breath lowers both pressures, and less PEEP only Pplat', () => {
+  const [opening, smaller, lessPeep] = [{}, { tidalVolumeMl: 420 }, { peepCmH2O: 5 }].map((c) => settle('ards', c));
+  expect(opening.pplatCmH2O - smaller.pplatCmH2O).toBeCloseTo(140 / 28, 1);
+  expect(driving(smaller)).toBeCloseTo(420 / 28, 3);
+  expect(opening.pplatCmH2O - lessPeep.pplatCmH2O).toBeCloseTo(7, 6);
+  expect(driving(lessPeep)).toBeCloseTo(560 / 28, 3);
+});
+
+it('severe asthma: rate beats flow, PIP stays high after the cure, and a limit of 40 would cut', () => {
+  const expTimeS = (change) => {
+    const { rrTotal, inspToExpRatio } = settle('severe-asthma', { tidalVolumeMl: 450, ...change });
+    return 60 / rrTotal / (1 + inspToExpRatio);
+  };
+  expect(expTimeS({ setRate: 15 }) - expTimeS({})).toBeCloseTo(2, 6);
+  expect(expTimeS({ peakFlowLpm: 75 }) - expTimeS({})).toBeCloseTo(0.18, 6);
+  const cure = { tidalVolumeMl: 450, setRate: 12, peakFlowLpm: 80 };
+  const cured = settle('severe-asthma', cure);
+  expect(cured).toMatchObject({ pipCmH2O: expect.closeTo(52.6, 1), pplatCmH2O: expect.closeTo(15.3, 1), alarms: [] });
+  expect(settle('severe-asthma', { ...cure, highPressureCmH2O: 40 }).alarms).toContain('highPressure');
+});
+
+it('COPD: every second effort is marked as missed, at its peak, and neither trigger nor PEEP helps', () => {
+  const { sim, run } = startScenario('copd-missed-efforts');
+  run(30);
+  const peakS = (0.33 * 3) / 2;
+  expect(sim.samples.missedEffortsS).toEqual([3, 9, 15, 21, 27].map((startS) => expect.closeTo(startS + peakS, 1)));
+  for (const change of [{ triggerSensitivityLpm: 0.5 }, { peepCmH2O: 10 }]) {
+    expect(settle('copd-missed-efforts', change).rrTotal).toBeCloseTo(10, 3);
+  }
+});
+
+it.each([{ flowPattern: 'decelerating', peakFlowLpm: 30 }, { triggerSensitivityLpm: 10 }, { muscleAmplitudeCmH2O: 8 }])(
+  'double triggering: the pairs end with %j',
+  (change) => {
+    expect(settle('double-triggering', change).rrTotal).toBeCloseTo(18, 3);
+  },
+);
