@@ -5,6 +5,9 @@ const config: CapacitorConfig = {
   appName: 'Ventilator Simulation',
   webDir: 'www',
   backgroundColor: '#0b4145',
+  // The oldest Chrome that Angular builds for. Without an error page, Capacitor would only log an older one.
+  android: { minWebViewVersion: 111 },
+  server: { errorPath: 'cannot-start.html' },
   // Light icons from the first frame, over the dark headers.
   plugins: { SystemBars: { style: 'DARK', initialViewportFitValueHint: 'cover' }, StatusBar: { style: 'DARK' } },
 };

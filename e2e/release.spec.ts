@@ -2,6 +2,7 @@ import { spawn, spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import capacitorConfig from '../capacitor.config';
 import { App } from './support/app';
 import { expect, release, test } from './support/fixtures';
 
@@ -13,14 +14,14 @@ const WITHOUT_SUPABASE = {
   FORCE_COLOR: '0',
 };
 
-test('the release holds no stand-in, and its scripts stay within 400 kB gzipped', () => {
+test('the release holds no stand-in, and its scripts stay within 350 kB gzipped', () => {
   const { folder } = release();
   const scripts = readdirSync(folder)
     .filter((name) => name.endsWith('.js'))
     .map((name) => readFileSync(join(folder, name)));
   // Libraries hold digit alphabets, so the code counts only where it stands alone.
   expect(/stand-in|(?<!\d)123456(?!\d)/i.exec(scripts.join('\n'))).toBeNull();
-  expect(scripts.reduce((bytes, script) => bytes + gzipSync(script).length, 0)).toBeLessThanOrEqual(400_000);
+  expect(scripts.reduce((bytes, script) => bytes + gzipSync(script).length, 0)).toBeLessThanOrEqual(350_000);
 });
 
 test('a build without Supabase settings stops, and says why', () => {
@@ -56,17 +57,31 @@ test('every screen survives a reload from a plain static server', async ({ app, 
   await expect(app.heading('My cases')).toBeVisible();
 });
 
-test("against a stand-in for Capacitor's bridge, the status bar is set and Back on Home leaves the app", async ({
+test("against a stand-in for Capacitor's bridge, the status bar is set and Back leads to Scenarios, then out", async ({
   app,
   page,
 }) => {
   await page.addInitScript(() => {
     const plugin = (name, ...methods) => ({ name, methods: methods.map((name) => ({ name, rtype: 'promise' })) });
+    const stored = new Map();
+    const preferences = {
+      get: ({ key }) => ({ value: stored.get(key) ?? null }),
+      set: ({ key, value }) => void stored.set(key, value),
+      remove: ({ key }) => void stored.delete(key),
+      keys: () => ({ keys: [...stored.keys()] }),
+    };
     window.nativeCalls = [];
     window.androidBridge = {};
     window.Capacitor = {
-      PluginHeaders: [plugin('App', 'exitApp', 'addListener', 'removeListener'), plugin('StatusBar', 'setStyle')],
-      nativePromise: async (plugin, method, options) => window.nativeCalls.push(`${method}${options?.style ?? ''}`),
+      PluginHeaders: [
+        plugin('App', 'exitApp', 'addListener', 'removeListener'),
+        plugin('StatusBar', 'setStyle'),
+        plugin('Preferences', ...Object.keys(preferences)),
+      ],
+      nativePromise: async (plugin, method, options) => {
+        window.nativeCalls.push(`${method}${options?.style ?? ''}`);
+        return plugin === 'Preferences' ? preferences[method](options) : undefined;
+      },
     };
   });
   const calls = () => page.evaluate(() => window.nativeCalls);
@@ -74,10 +89,27 @@ test("against a stand-in for Capacitor's bridge, the status bar is set and Back 
   await app.openRow('ARDS');
   await app.androidBack();
   await expect(app.heading('Scenarios')).toBeVisible();
+  for (const tab of ['My cases', 'Settings']) {
+    await app.settled();
+    await app.tab(tab);
+    await expect(app.heading(tab)).toBeVisible();
+    await app.androidBack();
+    await expect(app.heading('Scenarios')).toBeVisible();
+  }
   expect(await calls()).toContain('setStyleDARK');
   expect(await calls()).not.toContain('exitApp');
   await app.androidBack();
   await expect.poll(calls).toContain('exitApp');
+});
+
+test.describe('the page for an old WebView', () => {
+  test.use({ javaScriptEnabled: false });
+
+  test('is in the release, and says what to update with no script', async ({ app, page }) => {
+    await page.goto(app.release.appUrl + capacitorConfig.server.errorPath);
+    await expect(app.heading('Ventilator Simulation cannot start')).toBeVisible();
+    await expect(app.text('update Android System WebView')).toBeVisible();
+  });
 });
 
 test('npm start serves the app on the stand-in, and says so', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { getSupportedBrowsers } from '@angular/build/private';
 import { expect, it } from 'vitest';
 import config from '../capacitor.config';
 
@@ -17,4 +18,37 @@ it('iOS asks for no permission', () => {
 it("both projects carry the app's id", () => {
   expect(read('android/app/build.gradle')).toContain(`applicationId "${config.appId}"`);
   expect(read('ios/App/App.xcodeproj/project.pbxproj')).toContain(`PRODUCT_BUNDLE_IDENTIFIER = ${config.appId};`);
+});
+
+it('both projects list every Capacitor plugin that the app depends on', () => {
+  const plugins = Object.keys(JSON.parse(read('package.json')).dependencies).filter(
+    (name) => JSON.parse(read(`node_modules/${name}/package.json`)).capacitor,
+  );
+  expect(plugins).toContain('@capacitor/preferences');
+  for (const plugin of plugins) {
+    expect(read('android/capacitor.settings.gradle')).toContain(`'../node_modules/${plugin}/android'`);
+    expect(read('ios/App/CapApp-SPM/Package.swift')).toContain(`"../../../node_modules/${plugin}"`);
+  }
+});
+
+it('iOS ships a privacy manifest that gives the reason for UserDefaults, and declares the address', () => {
+  const manifest = read('ios/App/App/PrivacyInfo.xcprivacy').replace(/\s/g, '');
+  expect(manifest).toMatch(/CategoryUserDefaults<\/string><key>\w+Reasons<\/key><array><string>CA92\.1</);
+  expect(manifest).toContain('NSPrivacyCollectedDataTypeEmailAddress');
+  expect(manifest).toContain('<key>NSPrivacyTracking</key><false/>');
+
+  const project = read('ios/App/App.xcodeproj/project.pbxproj');
+  const [, fileId] = /(\w{24}) .* path = PrivacyInfo\.xcprivacy;/.exec(project);
+  const [, buildId] = new RegExp(`(\\w{24}) .* fileRef = ${fileId}`).exec(project);
+  expect(project).toMatch(new RegExp(`${fileId}[^)]*\\);\\s*path = App;`));
+  expect(project).toMatch(new RegExp(`isa = PBXResourcesBuildPhase;[^)]*${buildId}`));
+});
+
+it('each platform demands the oldest browser that the build targets', () => {
+  const targets = getSupportedBrowsers('.', console).map((target) => target.split(' '));
+  const oldest = (browser) =>
+    Math.min(...targets.filter(([name]) => name === browser).map(([, version]) => parseFloat(version)));
+  expect(config.android.minWebViewVersion).toBe(oldest('chrome'));
+  expect(read(`public/${config.server.errorPath}`)).toContain(`WebView ${oldest('chrome')} or later`);
+  expect(read('ios/App/App.xcodeproj/project.pbxproj')).toContain(`IPHONEOS_DEPLOYMENT_TARGET = ${oldest('ios_saf')};`);
 });
