@@ -6,16 +6,16 @@ export { expect };
 export const release = () => JSON.parse(process.env.RELEASE);
 
 export const test = base.extend({
-  /** Also fails a test if the page throws, or fetches from anywhere but its own folder and Supabase Auth. */
+  /** Also fails a test if the page throws, or fetches from anywhere but its own folder and Supabase. */
   app: async ({ page, context }, use, { testId, repeatEachIndex }) => {
     const { appUrl, mockUrl } = release();
+    const allowed = [appUrl, `${mockUrl}/auth/v1/`, `${mockUrl}/rest/v1/rpc/delete_own_account`];
     const faults = [];
     await context.setExtraHTTPHeaders({ 'x-test': testId + repeatEachIndex });
     page.on('pageerror', (error) => faults.push(error.message));
     page.on('console', (message) => message.text().startsWith('ERROR') && faults.push(message.text()));
     page.on('request', (request) => {
-      if (![appUrl, `${mockUrl}/auth/v1/`].some((prefix) => request.url().startsWith(prefix)))
-        faults.push(request.url());
+      if (!allowed.some((prefix) => request.url().startsWith(prefix))) faults.push(request.url());
     });
     await use(new App(page, release()));
     expect(faults).toEqual([]);

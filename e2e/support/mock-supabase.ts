@@ -22,18 +22,28 @@ export function sessionOf(email, expiresInS = 3600) {
   };
 }
 
-function usualReply(endpoint, body) {
+export const failure = (status, code, message = 'Refused') => ({ status, body: { code, message } });
+
+function deleteCaller({ authorization }) {
+  const claims = authorization.split('.')[1];
+  if (!claims) return failure(401, '42501', 'permission denied for function delete_own_account');
+  return { status: 200, json: JSON.parse(Buffer.from(claims, 'base64url').toString()).sub };
+}
+
+/** A reply's `body` goes as HTML if it is a string, and otherwise as JSON; `json` always goes as JSON. */
+function usualReply(endpoint, body, headers) {
+  if (endpoint === 'delete_own_account') return deleteCaller(headers);
   if (endpoint === 'otp') return { status: 200, body: {} };
   if (endpoint === 'logout') return { status: 204, body: '' };
   if (endpoint === 'token') return { status: 200, body: sessionOf(body.refresh_token.split(' ')[1]) };
-  if (endpoint !== 'verify') return { status: 404, body: { code: 'not_found', message: 'Not found' } };
+  if (endpoint !== 'verify') return failure(404, 'not_found', 'Not found');
   return body.token === MOCK_CODE
     ? { status: 200, body: sessionOf(body.email.toLowerCase()) }
-    : { status: 403, body: { code: 'otp_expired', message: 'Token has expired or is invalid' } };
+    : failure(403, 'otp_expired', 'Token has expired or is invalid');
 }
 
 /**
- * Answers as Supabase Auth is documented to. Tests run side by side, so each names itself in an
+ * Answers as Supabase is documented to. Tests run side by side, so each names itself in an
  * `x-test` header, and uses `/control` to set its own replies and to read its own requests.
  */
 export function mockSupabase() {
@@ -56,13 +66,20 @@ export function mockSupabase() {
       return response.end(JSON.stringify(test.requests));
     }
 
-    const endpoint = url.pathname.replace('/auth/v1/', '');
+    const endpoint = url.pathname.replace(/^\/(auth\/v1|rest\/v1\/rpc)\//, '');
     test.requests.push({ endpoint, query: url.search, body });
-    const reply = { ...usualReply(endpoint, body), ...test.replies[endpoint] };
+    const reply = { ...usualReply(endpoint, body, request.headers), ...test.replies[endpoint] };
     if (reply.hangs) return;
-    await new Promise((resolve) => setTimeout(resolve, reply.delayMs ?? 0));
     const isText = typeof reply.body === 'string';
     response.writeHead(reply.status, { 'Content-Type': isText ? 'text/html' : 'application/json' });
-    response.end(isText ? reply.body : JSON.stringify(reply.body));
+    response.end(isText ? reply.body : JSON.stringify(reply.body ?? reply.json));
   };
+}
+
+/** Keeps a page's matching requests from leaving until the returned function is called. */
+export async function holdRequests(page, pattern) {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route(pattern, (route) => held.then(() => route.continue()));
+  return release;
 }

@@ -7,15 +7,15 @@ import { join } from 'node:path';
 import sirv from 'sirv';
 import { mockSupabase, sessionOf } from './mock-supabase';
 
-async function listen(handler) {
+export async function listen(handler) {
   const server = createServer(handler).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return { url: `http://127.0.0.1:${server.address().port}`, close: () => server.close().closeAllConnections() };
 }
 
-/** Builds the release against a mock Supabase, and serves it from a subfolder of a plain static server. */
-export async function serveRelease() {
-  const mock = await listen(mockSupabase());
+/** Builds the release against a local Supabase, and serves it from a subfolder of a plain static server. */
+export async function serveRelease(supabase = mockSupabase()) {
+  const mock = await listen(supabase);
   const root = mkdtempSync(join(tmpdir(), 'ventilator-'));
   execFileSync(process.execPath, ['--import=tsx', 'scripts/ng.ts', 'build', `--output-path=${root}`], {
     env: { ...process.env, SUPABASE_URL: mock.url, SUPABASE_PUBLISHABLE_KEY: 'sb_publishable_for_tests' },

@@ -1,6 +1,10 @@
-import type { AuthBackend, AuthClient, AuthFailure, SessionStore } from './auth-client';
+import type { AuthBackend, AuthFailure, AuthService, Reply, SessionStore } from './auth-client';
+import { ClientStore } from './client-store';
 import { normaliseEmail } from './email';
-import { failureMessage } from './failure-message';
+import { failureMessage, FOREIGN_REPLY, isTimeout, NO_ANSWER } from './failure-message';
+import { codeAfterReply, readPendingCode, unconfirmedCode, type PendingCode } from './pending-code';
+
+const DELETION_UNCONFIRMED = 'The sign-in service did not answer, and may have deleted the account. Retry to be sure.';
 
 export interface User {
   readonly id: string;
@@ -12,94 +16,126 @@ export interface User {
  * expired token, the client takes 26 s to report that nobody is signed in, though the session stands.
  */
 export class Authenticator {
-  private connection: { client: Promise<AuthClient>; store: DetachableStore } | null = null;
+  private readonly pendingKey: string;
+  private readonly endedKey: string;
+  private connection: { service: Promise<AuthService>; store: ClientStore } | null = null;
 
   constructor(
     private readonly backend: AuthBackend,
     private readonly storage: SessionStore,
     private readonly onChange: () => void,
-  ) {}
+  ) {
+    this.pendingKey = `${backend.storageKey}:pending`;
+    this.endedKey = `${backend.storageKey}:ended`;
+  }
 
   get user(): User | null {
-    try {
-      const { user } = JSON.parse(this.storage.getItem(this.backend.storageKey) ?? '') as { user: Partial<User> };
-      return typeof user.id === 'string' ? { id: user.id, email: user.email ?? '' } : null;
-    } catch {
-      return null;
-    }
+    const user = (this.readJson(this.backend.storageKey) as { user?: Partial<User> | null } | null)?.user;
+    return typeof user?.id === 'string' ? { id: user.id, email: user.email ?? '' } : null;
+  }
+
+  get pendingCode(): PendingCode | null {
+    return readPendingCode(this.readJson(this.pendingKey), Date.now());
+  }
+
+  /** The address of a sign-in that the service ended, until somebody signs in. */
+  get endedEmail(): string | null {
+    return this.storage.getItem(this.endedKey);
   }
 
   /** Loads the client, which from then on keeps the session fresh. */
-  connect(): Promise<AuthClient> {
-    if (this.connection) return this.connection.client;
-    const store = new DetachableStore(this.storage);
-    const client = this.backend.connect(store);
-    this.connection = { client, store };
-    client.then(
-      (loaded) => loaded.onAuthStateChange(this.onChange),
+  connect(): Promise<AuthService> {
+    if (this.connection) return this.connection.service;
+    const store = new ClientStore(this.storage, this.backend.storageKey, () => {
+      this.endSession();
+    });
+    const service = this.backend.connect(store);
+    this.connection = { service, store };
+    service.then(
+      ({ auth }) => auth.onAuthStateChange(this.onChange),
       () => (this.connection = null),
     );
-    return client;
+    return service;
+  }
+
+  /** Resolves to null, or to the reason that it failed. Either way, `pendingCode` says whether a code may come. */
+  async sendCode(address: string): Promise<string | null> {
+    const email = normaliseEmail(address);
+    const earlier = this.pendingCode;
+    const failure = await this.ask(async ({ auth }) => {
+      // The user may leave for the mailbox, and the app be closed, before the reply comes.
+      this.keepPending(unconfirmedCode(email, Date.now()));
+      const reply = await auth.signInWithOtp({ email, options: { shouldCreateUser: true } });
+      this.keepPending(codeAfterReply(email, reply.error, Date.now()) ?? earlier);
+      return reply;
+    });
+    return failure && failureMessage(failure);
   }
 
   /** Resolves to null, or to the reason that it failed. */
-  sendCode(email: string): Promise<string | null> {
-    return this.ask((client) =>
-      client.signInWithOtp({ email: normaliseEmail(email), options: { shouldCreateUser: true } }),
+  async verifyCode(address: string, token: string): Promise<string | null> {
+    const failure = await this.ask(({ auth }) =>
+      auth.verifyOtp({ email: normaliseEmail(address), token, type: 'email' }),
     );
+    if (failure) return failureMessage(failure);
+    if (!this.user) return 'The sign-in service sent no session. Send a new code and try again.';
+    this.keepPending(null);
+    this.storage.removeItem(this.endedKey);
+    return null;
   }
 
-  /** Resolves to null, or to the reason that it failed. */
-  async verifyCode(email: string, token: string): Promise<string | null> {
-    const failure = await this.ask((client) =>
-      client.verifyOtp({ email: normaliseEmail(email), token, type: 'email' }),
-    );
-    return failure ?? (this.user ? null : 'The sign-in service sent no session. Send a new code and try again.');
+  /**
+   * Resolves to null once the service has deleted this user, or to the reason that it has not.
+   * The session stays until `signOut`, and while it does a repeat succeeds.
+   */
+  async deleteUser(id: string): Promise<string | null> {
+    let deletedId: unknown;
+    const failure = await this.ask(async (service) => {
+      const reply = await service.deleteSignedInUser();
+      deletedId = reply.data;
+      return reply;
+    });
+    if (failure) return isTimeout(failure) ? DELETION_UNCONFIRMED : failureMessage(failure);
+    return deletedId === id ? null : FOREIGN_REPLY;
   }
 
   /** Takes effect at once. The old client tells the server when it can, and cannot touch the next session. */
   signOut(): void {
     const old = this.connection;
     this.connection = null;
-    old?.store.detach(this.backend.storageKey);
+    old?.store.detach();
     this.storage.removeItem(this.backend.storageKey);
+    this.storage.removeItem(this.endedKey);
     this.onChange();
-    void old?.client.then((client) => client.signOut({ scope: 'local' }).finally(() => client.dispose?.()));
+    void old?.service.then(({ auth }) => auth.signOut({ scope: 'local' }).finally(() => auth.dispose?.()));
   }
 
-  private async ask(request: (client: AuthClient) => Promise<{ error: AuthFailure | null }>): Promise<string | null> {
-    const client = await this.connect().catch(() => null);
-    if (!client) return failureMessage({ status: 0, message: 'The client could not be loaded.' });
+  private endSession(): void {
+    const { user } = this;
+    this.storage.removeItem(this.backend.storageKey);
+    if (user) this.storage.setItem(this.endedKey, user.email);
+  }
+
+  private keepPending(code: PendingCode | null): void {
+    if (code) this.storage.setItem(this.pendingKey, JSON.stringify(code));
+    else this.storage.removeItem(this.pendingKey);
+  }
+
+  private readJson(key: string): unknown {
     try {
-      const { error } = await request(client);
-      return error && failureMessage(error);
-    } catch (error) {
-      return `Sign-in failed on this device: ${(error as Error).message}`;
+      return JSON.parse(this.storage.getItem(key) ?? 'null');
+    } catch {
+      return null;
     }
   }
-}
 
-/** Passes through to the device's storage until detached, and then keeps a private copy of the session. */
-class DetachableStore implements SessionStore {
-  private copy: Map<string, string | null> | null = null;
-
-  constructor(private readonly storage: SessionStore) {}
-
-  detach(sessionKey: string): void {
-    this.copy = new Map([[sessionKey, this.storage.getItem(sessionKey)]]);
-  }
-
-  getItem(key: string): string | null {
-    return this.copy ? (this.copy.get(key) ?? null) : this.storage.getItem(key);
-  }
-
-  setItem(key: string, value: string): void {
-    if (this.copy) this.copy.set(key, value);
-    else this.storage.setItem(key, value);
-  }
-
-  removeItem(key: string): void {
-    if (this.copy) this.copy.delete(key);
-    else this.storage.removeItem(key);
+  private async ask(request: (service: AuthService) => Promise<Reply>): Promise<AuthFailure | null> {
+    const service = await this.connect().catch(() => null);
+    if (!service) return { status: NO_ANSWER, message: 'The client could not be loaded.' };
+    try {
+      return (await request(service)).error;
+    } catch (error) {
+      return { message: (error as Error).message };
+    }
   }
 }

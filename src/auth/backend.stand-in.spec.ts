@@ -1,18 +1,14 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { Authenticator } from './authenticator';
 import { BACKEND } from './backend.stand-in';
+import { MemoryStorage } from './testing/memory-storage';
 
 let stored, authenticator;
 
 beforeEach(() => {
   vi.stubGlobal('navigator', { onLine: true });
-  stored = new Map();
-  const storage = {
-    getItem: (key) => stored.get(key) ?? null,
-    setItem: (key, value) => stored.set(key, value),
-    removeItem: (key) => stored.delete(key),
-  };
-  authenticator = new Authenticator(BACKEND, storage, () => undefined);
+  stored = new MemoryStorage();
+  authenticator = new Authenticator(BACKEND, stored, () => undefined);
 });
 
 async function idOf(email) {
@@ -44,7 +40,10 @@ it.each([
   expect(await authenticator.verifyCode('a@example.com', '123456')).toContain(message);
 });
 
-it.each(['{', 'null', '{"user":{}}'])('takes the damaged session %s as signed out', (session) => {
-  stored.set(BACKEND.storageKey, session);
-  expect(authenticator.user).toBeNull();
+it('deletes the signed-in user, but not offline', async () => {
+  await authenticator.verifyCode('a@example.com', '123456');
+  navigator.onLine = false;
+  expect(await authenticator.deleteUser(authenticator.user.id)).toContain('offline');
+  navigator.onLine = true;
+  expect(await authenticator.deleteUser(authenticator.user.id)).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { isValidEmail, readCode } from './email';
+import { isValidEmail, normaliseEmail, readCode } from './email';
 
 it.each(['user@example.com', '  A.b-c_d+tag@Mail.Example.CO.uk ', '1@2.io', 'a@xn--mller-kva.de'])(
   'accepts "%s"',
@@ -13,7 +13,18 @@ it.each(['', 'abc@host', 'a@b.', 'a@.b', 'a@b..c', '@b.c', 'a b@c.d', 'a@b@c.d',
   (text) => expect(isValidEmail(text)).toBe(false),
 );
 
-it('rejects an address longer than mail allows', () => {
+it.each(["o'neill@example.com", 'O’Neill@example.com', 'o‘neill@example.com'])('takes the apostrophe in %s', (text) => {
+  expect(isValidEmail(text)).toBe(true);
+  expect(normaliseEmail(text)).toBe("o'neill@example.com");
+});
+
+it.each(['a@b-.c', 'a@b.c@d.e'])('rejects "%s", though it starts well', (text) => {
+  expect(isValidEmail(text)).toBe(false);
+});
+
+it('rejects an address longer than the 254 characters that mail allows', () => {
+  expect(isValidEmail('@example.com'.padStart(254, 'a'))).toBe(true);
+  expect(isValidEmail('@example.com'.padStart(255, 'a'))).toBe(false);
   expect(isValidEmail(`${'a'.repeat(1e6)}@example.com`)).toBe(false);
 });
 

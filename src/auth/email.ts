@@ -1,10 +1,10 @@
 const MAX_LENGTH = 254;
-const LOCAL_PART = /^[a-z0-9+_-]+(\.[a-z0-9+_-]+)*$/;
+const LOCAL_PART = /^[a-z0-9+_'-]+(\.[a-z0-9+_'-]+)*$/;
 const DOMAIN_LABEL = /^[a-z0-9]([a-z0-9-]*[a-z0-9])?$/;
 
-/** The server lower-cases addresses too. */
+/** The server lower-cases addresses too. An iPhone's keyboard curls the apostrophe. */
 export function normaliseEmail(text: string): string {
-  return text.trim().toLowerCase();
+  return text.trim().toLowerCase().replace(/[‘’]/g, "'");
 }
 
 export function isValidEmail(text: string): boolean {

@@ -1,19 +1,54 @@
 import type { AuthFailure } from './auth-client';
 
+export const NO_ANSWER = 0;
+export const TIMED_OUT = 408;
+export const TOO_MANY_REQUESTS = 429;
+export const CAPTIVE_PORTAL = 511;
+const GATEWAY_TIMED_OUT = 504;
+const PROJECT_PAUSED = 540;
+
 export const INVALID_EMAIL = 'Invalid e-mail address. Enter one like name@hospital.org.';
+export const OFFLINE = 'You are offline, or the sign-in service did not answer. Check the connection and retry.';
+export const FOREIGN_REPLY = 'The reply did not come from the sign-in service. The network may need a login.';
+const WAIT = 'Too many requests, wait and retry.';
+
+const BY_STATUS: Partial<Record<number, string>> = {
+  [NO_ANSWER]: OFFLINE,
+  [TIMED_OUT]: OFFLINE,
+  [TOO_MANY_REQUESTS]: `${WAIT} It can take a few minutes.`,
+  [CAPTIVE_PORTAL]: FOREIGN_REPLY,
+  [PROJECT_PAUSED]: 'The sign-in service is paused. Ask whoever provides this app to resume it.',
+};
 
 const BY_CODE: Partial<Record<string, string>> = {
   otp_expired: 'Wrong or expired code. Check it, or send a new one.',
   email_address_invalid: INVALID_EMAIL,
   email_address_not_authorized: 'The sign-in service is not set up to send mail to this address.',
+  over_email_send_rate_limit: `${WAIT} The service has reached its mail limit, which can last up to an hour.`,
   signup_disabled: 'This address has no account, and new accounts are switched off.',
+  // The database has no such function.
+  PGRST202: 'The sign-in service is not set up to delete accounts. Tell whoever provides this app.',
 };
 
-export function failureMessage({ status, code, message }: AuthFailure): string {
-  if (status === 0) return 'You are offline, or the sign-in service did not answer. Check the connection and retry.';
-  if (status === 429) return 'Too many requests, wait and retry.';
-  if (status === undefined) return 'The reply did not come from the sign-in service. The network may need a login.';
-  if (status >= 500) return `The sign-in service has a fault (error ${status}). Try again later.`;
+export function failureMessage(failure: AuthFailure): string {
+  const { status, code = '', message } = failure;
+  if (status === undefined) return `Sign-in failed on this device: ${message}`;
+  if (resendWaitS(failure) !== null) return `${WAIT} The last code that was sent is still good.`;
   if (code === 'validation_failed' && /email/i.test(message)) return INVALID_EMAIL;
-  return BY_CODE[code ?? ''] ?? `The sign-in service refused the request (error ${status}): ${message}`;
+  const known = BY_CODE[code] ?? BY_STATUS[status];
+  if (known) return known;
+  if (status >= 500) return `The sign-in service has a fault (error ${status}). Try again later.`;
+  return `The sign-in service refused the request (error ${status}): ${message}`;
+}
+
+/** The request may have been carried out all the same. */
+export function isTimeout({ status }: AuthFailure): boolean {
+  return status === TIMED_OUT || status === GATEWAY_TIMED_OUT;
+}
+
+/** One code stands for two limits: on one address, whose message gives the seconds left, and on the whole project. */
+export function resendWaitS({ code, message }: AuthFailure): number | null {
+  const seconds = code === 'over_email_send_rate_limit' ? /(\d+) second/.exec(message) : null;
+  // The service rounds down.
+  return seconds && Number(seconds[1]) + 1;
 }

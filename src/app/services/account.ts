@@ -7,6 +7,8 @@ export class Account {
   private readonly current = signal<User | null>(null, { equal: (a, b) => a?.id === b?.id });
 
   readonly user = this.current.asReadonly();
+  /** Set when the user deletes the account, for Sign-in to confirm it. */
+  readonly wasDeleted = signal(false);
   readonly notice = BACKEND.notice;
   readonly authenticator = new Authenticator(BACKEND, localStorage, () => {
     this.refresh();

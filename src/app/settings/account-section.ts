@@ -1,12 +1,18 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Account } from '../services/account';
+import { Dialogs } from '../services/dialogs';
+import { PrivacyNote } from '../widgets/privacy-note';
+import { AccountDeletion } from './account-deletion';
 
 @Component({
   selector: 'app-account-section',
+  imports: [PrivacyNote],
   template: `
     <h2 class="section-title">Account</h2>
-    <p class="note">Signed in as {{ account.user()?.email }}. Your cases stay on this device when you sign out.</p>
-    <button type="button" class="pill outlined" (click)="account.authenticator.signOut()">Sign out</button>
+    <p class="note">Signed in as {{ account.user()?.email }}.</p>
+    <button type="button" class="pill outlined" (click)="offerSignOut()">Sign out</button>
+    <button type="button" class="pill destructive" (click)="deletion.offer()">Delete account</button>
+    <app-privacy-note />
   `,
   styles: `
     :host {
@@ -17,9 +23,23 @@ import { Account } from '../services/account';
     .section-title {
       margin: 0;
     }
+    .destructive {
+      color: var(--danger);
+    }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class AccountSection {
   protected readonly account = inject(Account);
+  protected readonly deletion = inject(AccountDeletion);
+  private readonly dialogs = inject(Dialogs);
+
+  protected async offerSignOut(): Promise<void> {
+    const answer = await this.dialogs.ask(
+      'Sign out?',
+      'Your cases stay on this device. To sign in again you need a network and a new code by mail.',
+      [{ answer: 'signOut', text: 'Sign out' }],
+    );
+    if (answer) this.account.authenticator.signOut();
+  }
 }

@@ -77,6 +77,20 @@ form {
   font-size: 0.875rem;
 }
 
+.reason {
+  padding-left: 14px;
+  border-left: 4px solid var(--accent);
+  font-weight: 600;
+}
+
+/* The countdown is there to be read, and must not jitter. */
+.outlined[aria-disabled='true'] {
+  border-color: var(--line);
+  color: var(--muted);
+  font-variant-numeric: tabular-nums;
+  opacity: 1;
+}
+
 #code {
   font-variant-numeric: tabular-nums;
   letter-spacing: 0.25em;

@@ -13,6 +13,9 @@
     @if (account.notice; as notice) {
       <p class="notice">{{ notice }}</p>
     }
+    @if (!pending() && reason; as text) {
+      <p class="reason" role="status">{{ text }}</p>
+    }
 
     <form [formGroup]="emailForm" (ngSubmit)="sendCode()">
       <div class="field">
@@ -28,21 +31,25 @@
           enterkeyhint="send"
           formControlName="email"
           aria-describedby="email-help"
-          [attr.aria-invalid]="emailError() !== null"
+          [attr.aria-invalid]="isEmailInvalid()"
         />
         @if (emailError(); as message) {
           <app-inline-error id="email-help" [message]="message" />
-        } @else if (!sent()) {
+        } @else if (!pending()) {
           <p id="email-help" class="note">You get a 6-digit code by mail. A new address gets a new account.</p>
         }
       </div>
-      <button class="pill" [class]="sent() ? 'outlined' : 'filled'" [attr.aria-disabled]="busyWith() !== null">
-        {{ busyWith() === 'email' ? 'Sending…' : 'Send code' }}
+      <button
+        class="pill"
+        [class]="pending() ? 'outlined' : 'filled'"
+        [attr.aria-disabled]="busyWith() !== null || waitS() > 0"
+      >
+        {{ sendLabel() }}
       </button>
     </form>
 
-    @if (sent(); as sent) {
-      <form [formGroup]="codeForm" (ngSubmit)="verifyCode(sent.to)">
+    @if (pending(); as code) {
+      <form [formGroup]="codeForm" (ngSubmit)="verifyCode()">
         <div class="field">
           <label for="code">Code</label>
           <input
@@ -60,8 +67,7 @@
             <app-inline-error [message]="message" />
           }
           <p id="code-help" class="note" role="status">
-            {{ sent.isRepeat ? 'A new code was sent to' : 'Sent to' }} {{ sent.to }}. For another, check the address and
-            send again.
+            {{ code.isSent ? 'Sent to' : 'Enter the newest code, if one has reached' }} {{ code.email }}.
           </p>
         </div>
         <button class="pill filled" [attr.aria-disabled]="busyWith() !== null">
@@ -69,5 +75,7 @@
         </button>
       </form>
     }
+
+    <app-privacy-note />
   </div>
 </main>

@@ -1,0 +1,38 @@
+import { ChangeDetectionStrategy, Component } from '@angular/core';
+
+@Component({
+  selector: 'app-privacy-note',
+  template: `
+    <details #details (toggle)="details.open && details.scrollIntoView({ block: 'nearest' })">
+      <summary>Privacy</summary>
+      <p class="note">
+        Your e-mail address goes to the sign-in service, Supabase, which keeps it to mail you codes. The service also
+        logs when, and from which network address, you sign in.
+      </p>
+      <p class="note">
+        Your cases, session logs and settings stay on this device, though an iPhone's own backup may include them. The
+        app has no analytics and no advertising.
+      </p>
+      <p class="note">Delete account, in Settings, removes your account and its data on this device.</p>
+    </details>
+  `,
+  styles: `
+    details {
+      scroll-margin: 16px;
+    }
+    summary {
+      padding: 12px 0;
+      color: var(--accent);
+      font-weight: 650;
+      cursor: pointer;
+    }
+    summary:active {
+      opacity: 0.6;
+    }
+    p + p {
+      margin-top: 8px;
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class PrivacyNote {}
