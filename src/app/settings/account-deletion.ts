@@ -33,7 +33,7 @@ export class AccountDeletion {
     await cover.present();
     const problem = await this.deleteEverywhere(store);
     await cover.dismiss();
-    if (problem) await this.dialogs.show(() => this.alerts.create({ ...problem, buttons: ['OK'] }));
+    if (problem) await this.dialogs.tell(problem.header, problem.message);
   }
 
   /** Signs out last, so that whichever step fails can be tried again. */
