@@ -5,6 +5,9 @@ import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonicAngular } from '@ionic/angular/provide';
 import { AppRoot } from './app/app-root';
 import { ROUTES } from './app/routes';
+import { ignoreStrayTaps } from './app/services/stray-taps';
+
+ignoreStrayTaps();
 
 bootstrapApplication(AppRoot, {
   providers: [

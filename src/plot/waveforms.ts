@@ -3,7 +3,7 @@ import { addCanvas, COLOURS, type Layout, type Plot } from './plot';
 import { CHANNELS, shareOf } from './scales';
 
 const TILE_WIDTH_PX = 40;
-const MARK_SIZE_PX = 4;
+const MARK_SIZE_PX = 5;
 const MARK_COLOUR = '#ffffff';
 /** The right edge runs this far behind the model, so that the traces scroll on every frame but are drawn on few. */
 const LAG_S = 0.13;
@@ -27,6 +27,7 @@ export class Waveforms implements Plot {
   private newestColumn = -Infinity;
   private drawnSample = -1;
   private drawnS = -Infinity;
+  private drawnMissS = -Infinity;
 
   constructor(
     private readonly ring: SampleRing,
@@ -80,6 +81,12 @@ export class Waveforms implements Plot {
       const to = Math.min(last, ring.sampleBefore((left + tileWidth + spill) / pixelsPerS) + 1);
       this.drawOnTile(this.tileOf(column), left, from, to);
     }
+    for (let sample = first; sample <= last; sample++) {
+      if (ring.mark[ring.slot(sample)] === TRIGGERED_BREATH) this.drawMark(ring.timeOf(sample), 'fill');
+    }
+    // These are known only once the effort is over, so they fall on ink that is already dry.
+    for (const peakS of ring.missedEffortsS)
+      if (peakS > this.drawnMissS) this.drawMark((this.drawnMissS = peakS), 'stroke');
     this.drawnSample = last;
     this.drawnS = lastS;
   }
@@ -113,22 +120,27 @@ export class Waveforms implements Plot {
       tile.strokeStyle = COLOURS[channel];
       tile.stroke();
     });
-    for (let sample = from; sample <= to; sample++) {
-      if (ring.mark[ring.slot(sample)] === TRIGGERED_BREATH)
-        this.drawMark(tile, ring.timeOf(sample) * pixelsPerS - left);
-    }
   }
 
-  /** A triangle under the pressure trace: this model has no pressure dip to show a trigger. */
-  private drawMark(tile: CanvasRenderingContext2D, x: number): void {
-    const { top, height } = this.layout.areas[0];
-    const size = MARK_SIZE_PX * this.layout.pixelRatio;
-    const tip = top + height;
-    tile.beginPath();
-    tile.moveTo(x, tip);
-    tile.lineTo(x + size, tip + 1.5 * size);
-    tile.lineTo(x - size, tip + 1.5 * size);
-    tile.fillStyle = MARK_COLOUR;
-    tile.fill();
+  /** A triangle under the pressure trace, filled for a trigger and hollow for a missed effort. */
+  private drawMark(timeS: number, paint: 'fill' | 'stroke'): void {
+    const { areas, pixelRatio } = this.layout;
+    const [x, tip] = [timeS * this.pixelsPerS, areas[0].top + areas[0].height];
+    const size = (paint === 'fill' ? MARK_SIZE_PX : MARK_SIZE_PX - 1) * pixelRatio;
+    const reach = MARK_SIZE_PX * pixelRatio;
+    const firstColumn = Math.max(Math.floor((x - reach) / this.tileWidth), this.newestColumn - this.tiles.length + 1);
+    for (let column = firstColumn; column * this.tileWidth <= x + reach; column++) {
+      const [tile, centre] = [this.tileOf(column), x - column * this.tileWidth];
+      tile.save();
+      tile.beginPath();
+      tile.moveTo(centre, tip + reach - size);
+      tile.lineTo(centre + size, tip + 0.6 * reach + size);
+      tile.lineTo(centre - size, tip + 0.6 * reach + size);
+      tile.closePath();
+      tile.lineWidth = 1.25 * pixelRatio;
+      tile.fillStyle = tile.strokeStyle = MARK_COLOUR;
+      tile[paint]();
+      tile.restore();
+    }
   }
 }

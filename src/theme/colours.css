@@ -41,6 +41,8 @@
   color-scheme: dark;
   --bar: #041d20;
   --screen: #021315;
+  --dimmed: #6f8c89;
+  --amber: #ffb347;
   --ground: #072a2d;
   --surface: #0f3c40;
   --line: #1d4d50;

@@ -80,16 +80,46 @@ ion-alert.md {
 
   .alert-message {
     overflow-wrap: anywhere;
+    white-space: pre-line;
   }
 
-  .alert-button {
+  .alert-button-group {
+    flex-direction: column;
+    gap: 8px;
+    padding: 4px 16px 16px;
+  }
+
+  button.alert-button {
+    flex: none;
+    width: 100%;
+    height: auto;
     min-height: 44px;
-    font-weight: 600;
+    margin: 0;
+    padding: 6px 12px;
+    border: 1.5px solid var(--accent);
+    border-radius: 22px;
+    background: var(--accent);
+    color: var(--on-accent);
+    font-size: 1rem;
+    font-weight: 650;
     text-transform: none;
+    white-space: normal;
+
+    &.destructive {
+      border-color: var(--danger);
+      background: none;
+      color: var(--danger);
+    }
+
+    &.alert-button-role-cancel {
+      border-color: var(--outline);
+      background: none;
+      color: var(--ink);
+    }
   }
 
-  .alert-button-role-destructive {
-    color: var(--danger);
+  .alert-button-inner {
+    justify-content: center;
   }
 }
 
@@ -106,12 +136,14 @@ ion-action-sheet.md {
     overflow-wrap: anywhere;
   }
 
-  .action-sheet-destructive {
+  .destructive {
     color: var(--danger);
   }
 }
 
+/* Always as high as the tab bar needs, since a toast can outlast the screen that raised it. */
 ion-toast {
+  translate: 0 calc(-42px - 1.25rem);
   --background: var(--mint);
   --border-radius: 22px;
   --color: var(--on-mint);
@@ -123,20 +155,6 @@ ion-toast {
 ion-toast::part(wrapper),
 ion-toast::part(container) {
   pointer-events: none;
-}
-
-ion-modal.sheet {
-  /* Under Ionic's dialogs, also when a turn of the phone presents it after one of them. */
-  z-index: 19999 !important;
-  --height: 100%;
-  --width: 100%;
-  --border-radius: 22px;
-  --box-shadow: 0 -1px 0 var(--line);
-
-  &::part(handle) {
-    top: 6px;
-    width: 44px;
-  }
 }
 
 ion-modal.dialog {

@@ -4,6 +4,7 @@ button {
   font: inherit;
   background: none;
   border: 0;
+  touch-action: manipulation;
 
   &:active:not(:disabled) {
     opacity: 0.6;
@@ -142,5 +143,64 @@ button {
     align-items: center;
     gap: 4px 8px;
     margin-top: 4px;
+  }
+}
+
+/* The line over an editor: what is being set, and a hint. */
+.caption {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: 8px;
+  padding: 3px 6px 2px;
+  font-size: 0.8125em;
+  font-weight: 650;
+  line-height: 1.25;
+
+  span {
+    color: var(--muted);
+    font-weight: 400;
+    font-variant-numeric: tabular-nums;
+  }
+}
+
+/* What a sheet is dragged by. */
+.grip {
+  position: relative;
+  touch-action: none;
+
+  &::before {
+    content: '';
+    position: absolute;
+    top: 4px;
+    left: calc(50% - 18px);
+    width: 36px;
+    height: 4px;
+    border-radius: 2px;
+    background: var(--outline);
+  }
+}
+
+/* An aim: a ring, which fills with a tick once it is met. */
+.tick {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 1.1em;
+  height: 1.1em;
+  border: 1.5px solid var(--accent);
+  border-radius: 50%;
+
+  &.met {
+    background: var(--accent);
+  }
+
+  &.met::after {
+    content: '';
+    width: 0.32em;
+    height: 0.58em;
+    border: solid var(--on-accent);
+    border-width: 0 0.14em 0.14em 0;
+    transform: translateY(-0.05em) rotate(45deg);
   }
 }

@@ -1,8 +1,9 @@
 import { effect, inject, Injectable } from '@angular/core';
-import type { CanDeactivateFn } from '@angular/router';
+import { NavigationEnd, Router, type CanDeactivateFn } from '@angular/router';
 import { ActionSheetController } from '@ionic/angular/action-sheet-controller';
 import { AlertController } from '@ionic/angular/alert-controller';
 import { ToastController } from '@ionic/angular/toast-controller';
+import { isInSimulator } from '../paths';
 import { Account } from './account';
 
 const TOAST_MS = 2000;
@@ -10,10 +11,15 @@ const TOAST_MS_PER_CHARACTER = 30;
 /** A dialog dismissed with this role must go without asking. */
 export const FORCED = 'forced';
 
-interface Overlay {
+interface Outcome {
+  readonly data?: unknown;
+  readonly role?: string;
+}
+
+interface Overlay extends HTMLElement {
   present(): Promise<void>;
   dismiss(data?: unknown, role?: string): Promise<boolean>;
-  onDidDismiss(): Promise<{ data?: unknown; role?: string }>;
+  onDidDismiss(): Promise<Outcome>;
 }
 
 export interface Option<Answer extends string> {
@@ -28,35 +34,32 @@ export class Dialogs {
   private readonly alerts = inject(AlertController);
   private readonly menus = inject(ActionSheetController);
   private readonly toasts = inject(ToastController);
+  private readonly router = inject(Router);
   private open: Overlay[] = [];
   private isOpening = false;
   private lastToast?: Overlay;
 
   constructor() {
+    // A dialog belongs to its account and to its screen.
     const { user } = inject(Account);
     effect(() => {
       user();
-      for (const overlay of [...this.open, this.lastToast]) void overlay?.dismiss(undefined, FORCED);
-      this.open = [];
+      this.closeAll();
+      void this.lastToast?.dismiss();
+    });
+    this.router.events.subscribe((event) => {
+      if (event instanceof NavigationEnd) this.closeAll();
     });
   }
 
   /** Resolves to the chosen answer, or to null on Cancel. */
-  async ask<Answer extends string>(header: string, message: string, options: Option<Answer>[]): Promise<Answer | null> {
-    let chosen: Answer | null = null;
-    const buttons = buttonsFor(options, (answer) => (chosen = answer));
-    // Side by side, Cancel comes first; stacked, it comes last.
-    await this.show(() =>
-      this.alerts.create({ header, message, buttons: options.length > 1 ? buttons : buttons.reverse() }),
-    );
-    return chosen;
+  ask<Answer extends string>(header: string, message: string, options: Option<Answer>[]): Promise<Answer | null> {
+    return this.choose(options, (buttons) => this.alerts.create({ header, message, buttons }));
   }
 
   /** Resolves to the chosen answer, or to null on Cancel. */
-  async menu<Answer extends string>(header: string, options: Option<Answer>[]): Promise<Answer | null> {
-    let chosen: Answer | null = null;
-    await this.show(() => this.menus.create({ header, buttons: buttonsFor(options, (answer) => (chosen = answer)) }));
-    return chosen;
+  menu<Answer extends string>(header: string, options: Option<Answer>[]): Promise<Answer | null> {
+    return this.choose(options, (buttons) => this.menus.create({ header, buttons }));
   }
 
   async tell(header: string, message: string): Promise<void> {
@@ -66,9 +69,7 @@ export class Dialogs {
   async toast(message: string): Promise<void> {
     void this.lastToast?.dismiss();
     const duration = TOAST_MS + TOAST_MS_PER_CHARACTER * message.length;
-    // Lifted clear of the tab bar where there is one.
-    const tabBar = document.querySelector<HTMLElement>('app-home-page:not(.ion-page-hidden) ion-tab-bar');
-    this.lastToast = await this.toasts.create({ message, duration, positionAnchor: tabBar ?? undefined });
+    this.lastToast = await this.toasts.create({ message, duration });
     await this.lastToast.present();
   }
 
@@ -76,39 +77,53 @@ export class Dialogs {
     return this.toast(`${whatFailed} ${(error as Error).message}`);
   }
 
-  /** Presents an overlay, and resolves to its data once it has gone. A double tap opens only one. */
+  /** Presents an overlay, and resolves to its data once it has gone. */
   async show(create: () => Promise<Overlay>): Promise<unknown> {
-    if (this.isOpening) return undefined;
-    this.isOpening = true;
-    const overlay = await create();
-    const dismissed = overlay.onDidDismiss();
-    void this.lastToast?.dismiss();
-    this.open.push(overlay);
-    await overlay.present().finally(() => (this.isOpening = false));
-    const { data } = await dismissed;
-    this.open = this.open.filter((other) => other !== overlay);
-    return data;
+    return (await this.present(create)).data;
   }
 
-  /** Cancels the topmost dialog, and says whether there was one. */
+  /** Cancels the topmost dialog, and says whether there was one, or one on its way. */
   cancelTop(): boolean {
     void this.open.at(-1)?.dismiss(undefined, 'cancel');
-    return this.open.length > 0;
+    return this.open.length > 0 || this.isOpening;
+  }
+
+  private async choose<Answer extends string>(
+    options: Option<Answer>[],
+    create: (buttons: { text: string; role: string; cssClass?: string }[]) => Promise<Overlay>,
+  ): Promise<Answer | null> {
+    const buttons = options.map(({ answer, text, isDestructive }) => ({
+      text,
+      role: answer,
+      cssClass: isDestructive && 'destructive',
+    }));
+    const { role } = await this.present(() => create([...buttons, { text: 'Cancel', role: 'cancel' }]));
+    return options.find(({ answer }) => answer === role)?.answer ?? null;
+  }
+
+  /** Two taps at once open only one. */
+  private async present(create: () => Promise<Overlay>): Promise<Outcome> {
+    if (this.isOpening) return {};
+    this.isOpening = true;
+    let dismissed: Promise<Outcome>;
+    try {
+      const overlay = await create();
+      overlay.classList.toggle('bedside', isInSimulator(this.router.url));
+      dismissed = overlay.onDidDismiss().finally(() => (this.open = this.open.filter((other) => other !== overlay)));
+      void this.lastToast?.dismiss();
+      this.open.push(overlay);
+      await overlay.present();
+    } finally {
+      this.isOpening = false;
+    }
+    return dismissed;
+  }
+
+  private closeAll(): void {
+    for (const overlay of this.open.splice(0)) void overlay.dismiss(undefined, FORCED);
   }
 }
 
 /** Browser Back closes an open dialog instead of the screen, as Android's Back does. */
 export const closeDialogFirst: CanDeactivateFn<unknown> = () =>
   inject(Account).user() === null || !inject(Dialogs).cancelTop();
-
-function buttonsFor<Answer extends string>(
-  options: Option<Answer>[],
-  choose: (answer: Answer) => unknown,
-): { text: string; role?: string; handler?: () => void }[] {
-  const buttons = options.map(({ answer, text, isDestructive }) => ({
-    text,
-    role: isDestructive && 'destructive',
-    handler: (): void => void choose(answer),
-  }));
-  return [...buttons, { text: 'Cancel', role: 'cancel' }];
-}

@@ -33,14 +33,13 @@ export class LiveSimulation {
   readonly isRunning = computed(() => this.isOnScreen() && this.state() === 'running');
 
   readonly settings = this.mirror((simulation) => simulation.settings);
-  readonly readings = this.mirror((simulation) => simulation.readings);
+  readonly observation = this.mirror((simulation) => simulation.observation);
   readonly alarms = this.mirror((simulation) => simulation.activeAlarms);
   readonly silenceLeftS = this.mirror((simulation) => simulation.silenceLeftS);
-  readonly holds = (['inspiratory', 'expiratory'] as const).map((kind) => ({
-    kind,
-    state: this.mirror((simulation) => simulation.hold(kind).state),
-    result: this.mirror((simulation) => simulation.hold(kind).result),
-  }));
+  readonly holds = {
+    inspiratory: this.mirror((simulation) => simulation.hold('inspiratory')),
+    expiratory: this.mirror((simulation) => simulation.hold('expiratory')),
+  };
 
   constructor(
     settings: Settings,

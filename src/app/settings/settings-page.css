@@ -1,6 +1,7 @@
 .column,
 section {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 24px;
 }
 
@@ -18,13 +19,24 @@ section {
 
 .result {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 14px;
+  gap: 0 14px;
+}
+
+.result .note {
+  flex: 1 1 10rem;
+}
+
+app-number-editor {
+  --keypad-order: 1;
+  --keypad-gap: 8px;
 }
 
 output {
   font-size: 1.75rem;
   font-weight: 700;
   font-variant-numeric: tabular-nums;
+  min-width: 7ch;
   white-space: nowrap;
 }

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { HEIGHT, idealBodyWeightKg, type Sex } from '../../sim/settings/body-weight';
 import type { VolumeUnit } from '../../sim/settings/field-text';
@@ -6,13 +6,14 @@ import type { Choice } from '../../sim/settings/fields';
 import { SWEEPS_S, type Preferences } from '../../storage/records';
 import { ChoiceGroup } from '../widgets/choice-group';
 import { Dialogs } from '../services/dialogs';
-import { NumberControl } from '../widgets/number-control';
+import { InlineError } from '../widgets/inline-error';
+import { NumberEditor, type EditedNumber } from '../widgets/number-editor';
 import { UserData } from '../services/user-data';
 import { AccountSection } from './account-section';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [AccountSection, ChoiceGroup, IonContent, NumberControl],
+  imports: [AccountSection, ChoiceGroup, InlineError, IonContent, NumberEditor],
   templateUrl: './settings-page.html',
   styleUrl: './settings-page.css',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -22,7 +23,11 @@ export class SettingsPage {
   private readonly dialogs = inject(Dialogs);
 
   protected readonly preferences = this.data.preferences;
-  protected readonly height = HEIGHT;
+  protected readonly height: EditedNumber = {
+    quantity: HEIGHT,
+    read: () => this.preferences().heightCm,
+    write: (heightCm) => void this.update({ heightCm }),
+  };
   protected readonly heightError = signal<string | null>(null);
   protected readonly sweeps = SWEEPS_S.map((value) => ({ value, label: `${value} s` }));
   protected readonly volumeUnits: Choice<VolumeUnit>[] = [
@@ -33,16 +38,16 @@ export class SettingsPage {
     { value: 'male', label: 'Male' },
     { value: 'female', label: 'Female' },
   ];
-  protected readonly ibwKg = computed(() => {
-    const { heightCm, sex } = this.preferences();
-    return idealBodyWeightKg(heightCm, sex).toFixed(1);
-  });
+
+  /** For the height on show, so that the two always belong together. */
+  protected ibwText(heightCm: number | null): string {
+    return heightCm === null ? '–' : idealBodyWeightKg(heightCm, this.preferences().sex).toFixed(1);
+  }
 
   protected async update(change: Partial<Preferences>): Promise<void> {
     this.heightError.set(null);
     await this.data
-      .store()
-      ?.updatePreferences(change)
+      .updatePreferences(change)
       .catch((error: unknown) => this.dialogs.toastFailure('Not changed.', error));
   }
 }

@@ -17,6 +17,9 @@ export class AlarmTone {
 
   /** Sounds until the returned function is called. */
   start(priority: TonePriority): () => void {
+    // Otherwise the iPhone's silent switch mutes it. Only WebKit has this setting.
+    const { audioSession } = navigator as { audioSession?: { type: string } };
+    if (audioSession) audioSession.type = 'playback';
     const context = (this.context ??= new AudioContext());
     const { pitchHz, pulseStartsS, everyMs } = BURSTS[priority];
     const gain = new GainNode(context, { gain: 0 });

@@ -1,66 +1,165 @@
 :host {
-  display: flex;
-  flex-direction: column;
-  min-height: 0;
-  overflow: hidden;
+  display: block;
 }
 
-.tabs {
-  display: flex;
-  flex: none;
-  margin: 0 16px;
-  border-bottom: 1px solid var(--line);
+.notice p {
+  padding: 3px 14px;
+  font-size: 0.8125em;
+  font-weight: 650;
+  line-height: 1.2;
 }
 
-[role='tab'] {
-  flex: 1;
-  min-height: 44px;
-  color: var(--muted);
-  font-size: 0.9375rem;
-  font-weight: 700;
-  outline-offset: -2px;
-}
-
-[aria-selected='true'] {
-  box-shadow: inset 0 -3px 0 var(--accent);
-  color: var(--ink);
-}
-
-/* The class tells Ionic's sheet that a drag here may be a scroll. */
-.ion-content-scroll-host {
-  flex: 1;
-  overflow: hidden auto;
-  overscroll-behavior: contain;
-  contain: strict;
-  scroll-padding: 24px 0 8px;
-}
-
-.panel {
-  max-width: 40rem;
-  margin: 0 auto;
-  padding: 10px 16px calc(16px + var(--ion-safe-area-bottom, 0px));
-}
-
-.text {
-  margin-bottom: 12px;
-  font-size: 0.875rem;
-}
-
-.notes {
-  overflow-wrap: anywhere;
-  white-space: pre-line;
-}
-
-ul {
-  display: grid;
-  gap: 8px;
-  padding-left: 18px;
+.refusal {
+  background: var(--danger);
+  color: var(--screen);
 }
 
 .warning {
-  padding: 5px 16px calc(5px + var(--ion-safe-area-bottom, 0px));
   background: var(--alarm-medium);
   color: var(--on-yellow);
-  font-size: 0.8125rem;
-  font-weight: 650;
+}
+
+.grip {
+  display: flex;
+  min-height: max(44px, 2.2em);
+  padding: 0 6px;
+}
+
+.mode span {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  padding: 0.4em 0.6em 0.4em 0.75em;
+  border-radius: 999px;
+  background: var(--surface);
+  color: var(--accent);
+  font-size: min(0.9375em, 5vw);
+  font-weight: 700;
+  line-height: 1.3;
+  white-space: nowrap;
+}
+
+.mode,
+.handle {
+  padding: 0;
+  outline-offset: -2px;
+}
+
+.mode app-icon {
+  font-size: 0.8em;
+}
+
+.handle {
+  flex: 1 0 44px;
+}
+
+app-tab-list {
+  font-size: min(0.875em, 4.6vw);
+}
+
+.panel {
+  max-width: 40em;
+  margin: 0 auto;
+  padding: 0 6px;
+}
+
+.tiles {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(max(100% / var(--columns) - 4px, 5.6ch), 1fr));
+  grid-auto-rows: minmax(var(--key-height), auto);
+  gap: 4px;
+}
+
+.tiles.patient {
+  grid-template-columns: repeat(auto-fit, minmax(max(100% / var(--columns) - 4px, 7.4ch), 1fr));
+}
+
+.tiles.limits {
+  grid-template-columns: repeat(auto-fit, minmax(max(100% / var(--columns) - 4px, 9ch), 1fr));
+}
+
+/* The keypad takes their place. */
+.tiles:has(+ .typing) {
+  display: none;
+}
+
+.tile {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  padding: 2px 0;
+  border-radius: 14px;
+  background: var(--surface);
+  color: var(--accent);
+  container-type: inline-size;
+  line-height: 1.15;
+  white-space: nowrap;
+  outline-offset: -2px;
+}
+
+.name,
+small {
+  color: var(--muted);
+  font-size: 0.75em;
+  font-weight: 500;
+}
+
+.tile b {
+  font-size: 1.125em;
+  font-variant-numeric: tabular-nums;
+}
+
+.tile b.word {
+  font-size: 0.9375em;
+  line-height: 1.38;
+}
+
+small {
+  display: none;
+  margin-left: 2px;
+  font-size: 0.6875em;
+}
+
+/* A unit shows where it fits, and always in the editor. */
+@container (min-width: 4.6em) {
+  .tiles:not(.patient) small {
+    display: inline;
+  }
+}
+
+.link {
+  background: none;
+  box-shadow: inset 0 0 0 1px var(--line);
+}
+
+.link app-icon {
+  margin: 0.15em;
+}
+
+.tile[aria-pressed='true'],
+.mode[aria-pressed='true'] span {
+  --muted: var(--on-accent);
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
+@media (orientation: landscape) and (min-width: 560px) {
+  .handle {
+    flex-basis: 0;
+    visibility: hidden;
+  }
+
+  .grip::before {
+    display: none;
+  }
+}
+
+@media not ((orientation: landscape) and (min-width: 560px)) {
+  :host(.tucked) .panel {
+    visibility: hidden;
+  }
+
+  :host(.tucked) .notice {
+    display: none;
+  }
 }

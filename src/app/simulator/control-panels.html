@@ -1,53 +1,86 @@
-<div class="tabs" role="tablist" aria-label="Panels">
-  @for (tab of tabs; track tab.panel) {
-    <button
-      type="button"
-      role="tab"
-      [attr.aria-selected]="panel() === tab.panel"
-      (click)="panel.set(tab.panel); tabTapped.emit()"
-    >
-      {{ tab.label }}
-    </button>
+@let key = selected();
+<!-- Above everything that a thumb may be on, since the sheet grows upwards. -->
+<div role="alert" class="notice">
+  @if (refusal(); as message) {
+    <p class="refusal">{{ message }}</p>
+  }
+</div>
+<div role="status" class="notice">
+  @if (inverseRatioText(); as ratio) {
+    <p class="warning">Inverse I:E ratio ({{ ratio }}): gas may be trapped.</p>
   }
 </div>
 
-@if (panel() === 'ventilator') {
-  <div class="ion-content-scroll-host" role="tabpanel" aria-label="Ventilator">
-    <div class="panel">
-      <app-field-list [session]="session()" [groups]="['vent']" />
-      <h2 class="section-title">Alarm limits</h2>
-      <app-field-list [session]="session()" [groups]="['alarmLimits']" />
-    </div>
-  </div>
-} @else {
-  @let scenario = session().scenario;
-  <div class="ion-content-scroll-host" role="tabpanel" aria-label="Patient">
-    <div class="panel">
-      @if (scenario) {
-        <p class="text">
-          <b>{{ scenario.summary }}</b> {{ scenario.description }}
-          <span class="note">The opening settings are not a recommendation.</span>
-        </p>
-      }
-      @if (session().text().notes; as notes) {
-        <p class="text notes" dir="auto">{{ notes }}</p>
-      }
-      <app-field-list [session]="session()" [groups]="['lung', 'effort']" />
-      @if (scenario) {
-        <h2 class="section-title">Learning points</h2>
-        <ul class="text">
-          @for (point of scenario.learningPoints; track point) {
-            <li>{{ point }}</li>
-          }
-        </ul>
-      }
-    </div>
-  </div>
-}
+<div class="grip">
+  <button
+    type="button"
+    class="mode"
+    [attr.aria-label]="'Mode ' + modeLabel()"
+    [attr.aria-pressed]="key === 'mode'"
+    (click)="select('mode')"
+  >
+    <span>{{ modeLabel() }} <app-icon [icon]="icons.caretDown" /></span>
+  </button>
+  <button
+    type="button"
+    class="handle"
+    [attr.aria-label]="isTucked() ? 'Show the controls' : 'Hide the controls'"
+    (click)="stopWanted.emit(isTucked() ? 'working' : 'tucked')"
+  ></button>
+  <app-tab-list
+    aria-label="Panels"
+    [tabs]="tabs"
+    [value]="page() === 'patient' ? 'patient' : 'ventilator'"
+    (chosen)="open($event)"
+  />
+</div>
 
-<!-- Below the controls, so that it does not move the one under the user's thumb. -->
-<div role="status">
-  @if (inverseRatioText(); as ratio) {
-    <p class="warning">Inverse I:E ratio ({{ ratio }}): gas may be trapped.</p>
+<div class="panel" role="tabpanel" [attr.aria-label]="page() === 'patient' ? 'Patient' : 'Ventilator'">
+  <div class="tiles" [class]="page()" [style.--columns]="columnCount()">
+    @for (tile of tiles(); track tile.key) {
+      <button
+        type="button"
+        class="tile"
+        [attr.aria-label]="tile.spoken"
+        [attr.aria-pressed]="tile.key === key"
+        (click)="select(tile.key)"
+      >
+        <span class="name">{{ tile.label }}</span>
+        <span
+          ><b [class.word]="tile.isWord">{{ tile.value }}</b
+          ><small>{{ tile.unit }}</small></span
+        >
+      </button>
+    }
+    @switch (page()) {
+      @case ('ventilator') {
+        <button type="button" class="tile link" aria-label="Alarm limits" (click)="page.set('limits')">
+          <span class="name">Limits</span><app-icon [icon]="icons.chevronForward" />
+        </button>
+      }
+      @case ('limits') {
+        <button type="button" class="tile link" aria-label="Ventilator settings" (click)="page.set('ventilator')">
+          <span class="name">Settings</span><app-icon [icon]="icons.chevronBack" />
+        </button>
+      }
+      @case ('patient') {
+        <button type="button" class="tile link" (click)="stopWanted.emit('raised')">
+          <span class="name">{{ briefLabel() }}</span><app-icon [icon]="icons.chevronForward" />
+        </button>
+      }
+    }
+  </div>
+  @if (number(); as number) {
+    <app-number-editor [number]="number" [volumeUnit]="volumeUnit()" [hint]="hint()" (mistyped)="refusal.set($event)" />
+  } @else {
+    <div class="caption">
+      <b>{{ fields[key].label }}</b><span>{{ hint() }}</span>
+    </div>
+    <app-choice-group
+      [label]="fields[key].label"
+      [choices]="choices()"
+      [value]="settings()[key].toString()"
+      (chosen)="change(key, $event)"
+    />
   }
 </div>

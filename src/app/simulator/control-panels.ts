@@ -1,30 +1,107 @@
-import { ChangeDetectionStrategy, Component, computed, input, model, output } from '@angular/core';
-import { inverseRatio } from '../../sim/settings/conflicts';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  output,
+  signal,
+} from '@angular/core';
+import { caretDown, chevronBack, chevronForward } from 'ionicons/icons';
 import { formatReading } from '../../sim/monitor/readings';
-import type { Session } from '../session/session';
-import { FieldList } from './field-list';
+import { inverseRatio } from '../../sim/settings/conflicts';
+import { modeLabel } from '../../sim/settings/field-text';
+import { choicesOf, FIELDS, isChoiceKey, keysOf } from '../../sim/settings/fields';
+import { MODES } from '../../sim/settings/modes';
+import type { FieldKey } from '../../sim/settings/settings';
+import { UserData } from '../services/user-data';
+import type { LiveSimulation } from '../session/live-simulation';
+import { ChoiceGroup } from '../widgets/choice-group';
+import { Icon } from '../widgets/icon';
+import { NumberEditor, type EditedNumber } from '../widgets/number-editor';
+import { TabList } from '../widgets/tab-list';
+import type { SheetStop } from './control-sheet';
+import { hintFor, tileOf } from './setting-text';
 
-export type Panel = 'ventilator' | 'patient';
+/** The alarm limits are the Ventilator panel's second page. */
+type Page = 'ventilator' | 'limits' | 'patient';
 
+/** Every set value as a tile, and the one editor that serves whichever is selected. */
 @Component({
   selector: 'app-control-panels',
-  imports: [FieldList],
+  imports: [ChoiceGroup, Icon, NumberEditor, TabList],
   templateUrl: './control-panels.html',
   styleUrl: './control-panels.css',
+  host: { role: 'region', 'aria-label': 'Controls', '[class.tucked]': 'isTucked()' },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class ControlPanels {
-  readonly session = input.required<Session>();
-  readonly panel = model.required<Panel>();
-  readonly tabTapped = output();
+  readonly live = input.required<LiveSimulation>();
+  /** What the tile that raises the case's text is called. */
+  readonly briefLabel = input.required<string>();
+  readonly isTucked = input.required<boolean>();
+  readonly stopWanted = output<SheetStop>();
 
+  protected readonly volumeUnit = inject(UserData).volumeUnit;
+  protected readonly icons = { caretDown, chevronBack, chevronForward };
+  protected readonly fields = FIELDS;
   protected readonly tabs = [
-    { panel: 'ventilator', label: 'Ventilator' },
-    { panel: 'patient', label: 'Patient' },
+    { value: 'ventilator', label: 'Ventilator' },
+    { value: 'patient', label: 'Patient' },
   ] as const;
 
+  protected readonly page = signal<Page>('ventilator');
+  private readonly lastSelected = signal<Partial<Record<Page, FieldKey>>>({});
+
+  protected readonly settings = computed(() => this.live().settings());
+  private readonly mode = computed(() => this.settings().mode);
+  protected readonly modeLabel = computed(() => modeLabel(this.mode()));
+  private readonly keys = computed(() => {
+    const page = this.page();
+    if (page === 'ventilator') return MODES[this.mode()].controls;
+    return page === 'limits' ? keysOf('alarmLimits') : [...keysOf('lung'), ...keysOf('effort')];
+  });
+  protected readonly tiles = computed(() => this.keys().map((key) => tileOf(key, this.settings(), this.volumeUnit())));
+  /** Two rows, with the tile that leads on. */
+  protected readonly columnCount = computed(() => Math.ceil((this.keys().length + 1) / 2));
+
+  protected readonly selected = computed(() => {
+    const key = this.lastSelected()[this.page()];
+    return key && (key === 'mode' || this.keys().includes(key)) ? key : this.keys()[0];
+  });
+  protected readonly hint = computed(() => hintFor(this.selected(), this.settings()));
+  protected readonly choices = computed(() => choicesOf(this.selected()));
+  protected readonly number = computed<EditedNumber | null>(() => {
+    const [key, live] = [this.selected(), this.live()];
+    if (isChoiceKey(key)) return null;
+    return {
+      quantity: FIELDS[key],
+      read: (): number => live.settings()[key],
+      write: (value): void => {
+        this.change(key, value);
+      },
+    };
+  });
+
+  /** It stays, whatever else is tapped, until a change goes through. */
+  protected readonly refusal = linkedSignal<unknown, string | null>({ source: this.settings, computation: () => null });
   protected readonly inverseRatioText = computed(() => {
-    const ratio = inverseRatio(this.session().live.settings());
+    const ratio = inverseRatio(this.settings());
     return ratio === null ? null : formatReading('inspToExpRatio', ratio);
   });
+
+  protected open(page: Page): void {
+    this.page.set(page);
+    this.stopWanted.emit('working');
+  }
+
+  protected select(key: FieldKey): void {
+    if (key === 'mode') this.open('ventilator');
+    this.lastSelected.update((selected) => ({ ...selected, [this.page()]: key }));
+  }
+
+  protected change(key: FieldKey, value: number | string): void {
+    this.refusal.set(this.live().change({ [key]: value }));
+  }
 }

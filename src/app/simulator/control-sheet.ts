@@ -1,56 +1,84 @@
-import { ChangeDetectionStrategy, Component, input, model, viewChild } from '@angular/core';
-import { IonModal } from '@ionic/angular/ion-modal';
-import type { Session } from '../session/session';
-import { ControlPanels, type Panel } from './control-panels';
+import { ChangeDetectionStrategy, Component, computed, model, signal, viewChild, type ElementRef } from '@angular/core';
+import { onDrag, type Drag } from '../widgets/drag';
 
-/** Shares of the screen's height. At the working one the traces, readings and holds stay in view. */
-const TUCKED_SHARE = 0.11;
-export const WORKING_SHARE = 0.39;
-const READING_SHARE = 0.8;
+/** Lowest first. Tucked shows the tabs alone, working the controls, and raised the case's text. */
+const STOPS = ['tucked', 'working', 'raised'] as const;
+export type SheetStop = (typeof STOPS)[number];
 
-/** The bottom sheet. It never closes by itself, and leaves the page behind it in use. */
+/** A drag this quick goes on to the next stop, however short it is. */
+const FLICK_MS = 200;
+const RAISED_OVER_WORKING = 1.8;
+
+/**
+ * The bottom sheet, dragged by any `.grip` in it. It is not an ion-modal, whose stops are shares of the screen
+ * where this must be exactly as tall as its controls, and which counts a drag twice in choosing a stop.
+ */
 @Component({
   selector: 'app-control-sheet',
-  imports: [ControlPanels, IonModal],
   template: `
-    <ion-modal
-      class="bedside sheet"
-      aria-label="Controls"
-      handleBehavior="cycle"
-      [isOpen]="isOpen()"
-      [breakpoints]="breakpoints"
-      [initialBreakpoint]="share()"
-      [backdropBreakpoint]="1"
-      [backdropDismiss]="false"
-      [showBackdrop]="false"
-      [focusTrap]="false"
-      [expandToScroll]="false"
-      (ionBreakpointDidChange)="share.set($event.detail.breakpoint)"
-      (ionModalWillPresent)="declareNotModal($event)"
+    <div
+      #frame
+      class="surface"
+      [class.tucked]="isTucked()"
+      [class.covered]="isRaised()"
+      [style.height.px]="pull()?.heightPx"
+      [style.margin-top.px]="pull()?.marginPx"
     >
-      <ng-template>
-        <app-control-panels [session]="session()" [(panel)]="panel" (tabTapped)="untuck()" />
-      </ng-template>
-    </ion-modal>
+      <div #controls class="controls"><ng-content /></div>
+    </div>
+    <div #text class="surface raised" [hidden]="!isRaised()" [style.height.px]="dragged()?.heightPx">
+      <ng-content select="[raised]" />
+    </div>
   `,
-  styles: 'app-control-panels { flex: 1; padding-top: 12px; }',
+  styleUrl: './control-sheet.css',
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class ControlSheet {
-  readonly session = input.required<Session>();
-  readonly isOpen = input.required<boolean>();
-  readonly share = model.required<number>();
-  readonly panel = model.required<Panel>();
+  readonly stop = model.required<SheetStop>();
 
-  private readonly modal = viewChild.required(IonModal);
-  protected readonly breakpoints = [TUCKED_SHARE, WORKING_SHARE, READING_SHARE];
+  private readonly frame = viewChild.required<ElementRef<HTMLElement>>('frame');
+  private readonly controls = viewChild.required<ElementRef<HTMLElement>>('controls');
+  private readonly text = viewChild.required<ElementRef<HTMLElement>>('text');
+  protected readonly dragged = signal<{ heightPx: number; workingPx: number; restingPx: number } | null>(null);
 
-  protected untuck(): void {
-    if (this.share() === TUCKED_SHARE) void this.modal().setCurrentBreakpoint(WORKING_SHARE);
+  readonly isTucked = computed(() => this.stop() === 'tucked' && !this.dragged());
+  /** Raised text stays until the finger lifts, since a touch ends when the element that it began on goes. */
+  readonly isRaised = computed(() => {
+    const dragged = this.dragged();
+    return this.stop() === 'raised' || (dragged !== null && dragged.heightPx > dragged.workingPx);
+  });
+
+  /** The sheet keeps its room in the page during a drag, so that the traces are laid out only once, at its end. */
+  protected readonly pull = computed(() => {
+    const dragged = this.dragged();
+    if (!dragged) return null;
+    const heightPx = Math.min(dragged.heightPx, dragged.workingPx);
+    return { heightPx, marginPx: dragged.restingPx - heightPx };
+  });
+
+  constructor() {
+    onDrag('y', () => this.startDrag(), '.grip');
   }
 
-  /** Ionic marks every sheet as modal, which would hide the readings and alarms from a screen reader. */
-  protected declareNotModal({ target }: Event): void {
-    (target as HTMLElement).shadowRoot?.querySelector('[aria-modal]')?.setAttribute('aria-modal', 'false');
+  private startDrag(): Drag {
+    const from = STOPS.indexOf(this.stop());
+    const controls = this.controls().nativeElement;
+    const [restingPx, workingPx] = [this.frame().nativeElement.offsetHeight, controls.offsetHeight];
+    const tuckedPx = controls.querySelector<HTMLElement>('.grip')?.offsetHeight ?? 0;
+    const raisedPx = this.text().nativeElement.offsetHeight || RAISED_OVER_WORKING * workingPx;
+    const stopsPx = [from === 0 ? restingPx : tuckedPx, workingPx, raisedPx];
+    const heightAfter = (downPx: number): number => Math.min(raisedPx, Math.max(stopsPx[0], stopsPx[from] - downPx));
+    return {
+      move: (downPx): void => {
+        this.dragged.set({ heightPx: heightAfter(downPx), workingPx, restingPx });
+      },
+      end: (downPx, durationMs): void => {
+        const gapsPx = stopsPx.map((stopPx) => Math.abs(stopPx - heightAfter(downPx)));
+        const nearest = gapsPx.indexOf(Math.min(...gapsPx));
+        const to = nearest === from && durationMs < FLICK_MS ? from - Math.sign(downPx) : nearest;
+        this.dragged.set(null);
+        this.stop.set(STOPS[Math.min(STOPS.length - 1, Math.max(0, to))]);
+      },
+    };
   }
 }

@@ -1,45 +1,57 @@
 :host {
   display: flex;
-  align-items: center;
-  gap: 5px;
-  padding: 5px 6px 6px;
+  gap: 4px;
+  padding: 3px 6px 5px;
   container-type: inline-size;
 }
 
+/* Tall enough for any status, so that none moves the traces. */
 button {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  min-width: 44px;
+  min-height: max(44px, min(2.75em, 13cqw));
+  padding: 0 4px;
+  border-radius: 14px;
   background: var(--surface);
+  line-height: 1.08;
 }
 
 .hold {
-  display: grid;
   flex: 1;
-  place-content: center;
-  min-width: 0;
-  height: 44px;
-  border-radius: 999px;
-  line-height: 1.2;
-  white-space: nowrap;
 }
 
-.name {
-  display: flex;
-  align-items: center;
-  justify-content: center;
-  gap: 4px;
-  font-size: 13px;
+.name,
+.view {
   font-weight: 650;
 }
 
-.name app-icon {
-  font-size: 15px;
+.name {
+  font-size: min(0.8125em, 3.9cqw);
+}
+
+.view {
+  min-width: 3.9em;
+  font-size: min(0.8125em, 3.9cqw);
 }
 
 .status {
-  font-size: clamp(10.5px, 3.2cqw, 13px);
+  font-size: min(0.6875em, 3.6cqw);
   font-variant-numeric: tabular-nums;
 }
 
-.icon-button {
+.status app-icon {
+  display: inline-block;
+  vertical-align: -0.1em;
+}
+
+.old {
+  color: var(--muted);
+  font-style: italic;
+}
+
+.run app-icon {
   font-size: 20px;
 }
 

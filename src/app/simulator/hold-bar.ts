@@ -1,32 +1,37 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { hourglassOutline, pause, play, stopCircleOutline } from 'ionicons/icons';
-import type { HoldKind, HoldResult, HoldStatus } from '../../sim/engine/hold';
+import { ChangeDetectionStrategy, Component, input, model } from '@angular/core';
+import { hourglassOutline, pause, play } from 'ionicons/icons';
+import { isUnderWay, type HoldKind, type HoldStatus } from '../../sim/engine/hold';
 import { describeHold, HOLD_NAMES } from '../session/hold-text';
-import type { Session } from '../session/session';
+import type { LiveSimulation } from '../session/live-simulation';
 import { Icon } from '../widgets/icon';
 
-/** The two holds, each with its result, and pause. */
+/** The two holds, each with its result; the choice of plot; and pause. */
 @Component({
   selector: 'app-hold-bar',
   imports: [Icon],
   template: `
-    @for (hold of session().live.holds; track hold.kind) {
-      @let isIdle = hold.state() === 'idle';
-      <button type="button" class="hold" [attr.aria-pressed]="!isIdle" (click)="session().live.toggleHold(hold.kind)">
-        <span class="name">
-          <app-icon [icon]="isIdle ? icons.stopCircleOutline : icons.hourglassOutline" />
-          {{ names[hold.kind] }}
+    @for (kind of kinds; track kind) {
+      @let hold = live().holds[kind]();
+      <button type="button" class="hold" [attr.aria-pressed]="isUnderWay(hold)" (click)="live().toggleHold(kind)">
+        <span class="name">{{ names[kind] }}</span>
+        <span class="status" aria-live="polite" [class.old]="hold.isOld && hold.state === 'idle'">
+          @if (hold.state === 'waiting') {
+            <app-icon [icon]="icons.hourglassOutline" />
+          }
+          {{ statusOf(kind, hold) }}
         </span>
-        <span class="status" aria-live="polite">{{ statusOf(hold.kind, hold.state(), hold.result()) }}</span>
       </button>
     }
-    @let isRunning = session().live.runState() === 'running';
+    <button type="button" class="view" (click)="showsLoops.set(!showsLoops())">
+      {{ showsLoops() ? 'Waves' : 'Loops' }}
+    </button>
+    @let isRunning = live().runState() === 'running';
     <button
       type="button"
-      class="icon-button"
+      class="run"
       [class.resume]="!isRunning"
       [attr.aria-label]="isRunning ? 'Pause' : 'Resume'"
-      (click)="session().live.setRunState(isRunning ? 'paused' : 'running')"
+      (click)="live().setRunState(isRunning ? 'paused' : 'running')"
     >
       <app-icon [icon]="isRunning ? icons.pause : icons.play" />
     </button>
@@ -35,14 +40,19 @@ import { Icon } from '../widgets/icon';
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class HoldBar {
-  readonly session = input.required<Session>();
+  readonly live = input.required<LiveSimulation>();
+  readonly showsLoops = model.required<boolean>();
 
-  protected readonly icons = { hourglassOutline, pause, play, stopCircleOutline };
+  protected readonly kinds: readonly HoldKind[] = ['inspiratory', 'expiratory'];
+  protected readonly icons = { hourglassOutline, pause, play };
   protected readonly names = HOLD_NAMES;
+  protected readonly isUnderWay = isUnderWay;
 
-  protected statusOf(kind: HoldKind, state: HoldStatus['state'], result: HoldResult | null): string {
+  protected statusOf(kind: HoldKind, { state, result }: HoldStatus): string {
     if (state === 'waiting') return 'Waiting… tap to cancel';
     if (state === 'holding') return 'Holding…';
+    if (state === 'lapsed') return 'No breath came';
+    if (result === 'patientEffort') return 'Needs a passive patient';
     return result === null ? '' : describeHold(kind, result);
   }
 }

@@ -1,35 +1,133 @@
 :host {
   display: block;
+  padding: 2px 3px 0;
   border-top: 1px solid var(--line);
   container-type: inline-size;
 }
 
+/* Cells wrap to a further row before they would overprint. */
 dl {
-  display: grid;
-  grid-template-columns: repeat(5, minmax(0, 1fr));
-  gap: clamp(4px, 0.8vh, 10px) 0;
-  padding: 5px 2px 0;
-  line-height: 1.05;
+  display: flex;
+  flex-wrap: wrap;
+  font-size: min(1em, 5.2cqw);
+  line-height: 1.1;
   text-align: center;
   white-space: nowrap;
 }
 
+div {
+  flex: 1 1 auto;
+  padding: clamp(1px, 1vh - 6px, 4px) 1px;
+  border-radius: 10px;
+  color: #fff;
+}
+
 dt {
-  color: var(--muted);
-  font-size: clamp(11.5px, min(3.1cqw, 1.7vh), 14px);
+  color: var(--label, var(--muted));
+  font-size: max(0.66em, min(3.1cqw, 1.5vh));
   font-weight: 600;
 }
 
-b {
-  display: block;
-  color: #fff;
-  font-size: clamp(18px, min(5.4cqw, 2.8vh), 30px);
-  font-weight: 600;
+/* Room for the widest value, so that a new one moves nothing. */
+dd {
+  min-width: 3.6ch;
+  margin: 0 auto;
+  font-size: max(0.9375em, min(4.4cqw, 2.1vh));
   font-variant-numeric: tabular-nums;
 }
 
+b {
+  font-weight: 600;
+}
+
+.large div {
+  flex: 1 1 3.8em;
+}
+
+.large .wide {
+  flex: 1 1 5.4em;
+}
+
+.large dd {
+  font-size: max(1.25em, min(6.6cqw, 3.6vh));
+}
+
+.large b {
+  font-weight: 700;
+}
+
 small {
-  display: block;
+  margin-left: 2px;
   color: var(--muted);
-  font-size: clamp(10px, min(2.4cqw, 1.5vh), 13px);
+  font-size: max(min(10px, 3.1cqw), 0.42em);
+}
+
+/* Very large text: the small readings take two rows. */
+@container (max-width: 16.5em) {
+  dl:not(.large) {
+    font-size: 1em;
+  }
+
+  dl:not(.large) div {
+    flex-basis: 30%;
+  }
+}
+
+.per-kg {
+  margin-left: 2px;
+  padding: 0 2px;
+  border-radius: 5px;
+  color: #fff;
+}
+
+.dimmed,
+.dimmed .per-kg {
+  color: var(--dimmed);
+}
+
+.high,
+.medium,
+.advisory {
+  --dimmed: #ffffffd9;
+  --muted: currentColor;
+  background: var(--alarm-high);
+
+  dt,
+  .per-kg {
+    color: inherit;
+  }
+}
+
+.medium {
+  --dimmed: #5e5010;
+  background: var(--alarm-medium);
+}
+
+.medium:not(.dimmed) {
+  color: var(--on-yellow);
+}
+
+.advisory {
+  background: var(--alarm-advisory);
+}
+
+/* On an alarm's colour there is little contrast to give up, so an old value also loses its weight. */
+.dimmed b,
+.large .dimmed b {
+  font-weight: 400;
+}
+
+div .per-kg.amber {
+  background: var(--amber);
+  color: var(--on-yellow);
+}
+
+/* Heard, not seen. The small readings are all in cmH₂O, as their labels' colour says. */
+.unseen,
+dl:not(.large) small {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
 }

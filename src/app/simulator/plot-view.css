@@ -1,50 +1,53 @@
 :host {
-  --gutter: 36px;
-  --margin: 8px;
+  --gutter: 2.9em;
+  --margin: 4px;
   --grid: #0e3235;
   position: relative;
-  display: flex;
-  flex-direction: column;
-  padding-top: 2px;
+  display: grid;
+  grid-template: repeat(3, 1fr) / 1fr;
   contain: strict;
-  font-size: 12px;
-  line-height: 14px;
+  font-size: min(0.6875em, 14px);
+  line-height: 1.2;
 }
 
 :host(.loops) {
-  flex-direction: row;
+  grid-template: 1fr auto / 1fr 1fr;
 }
 
 .lane,
 .loop {
+  position: relative;
   display: flex;
-  flex: 1;
   flex-direction: column;
   min-width: 0;
   min-height: 0;
 }
 
 .name {
-  display: flex;
-  gap: 5px;
-  margin: 0 var(--margin) 1px calc(var(--gutter) + 2px);
+  font-size: 1.1em;
   font-weight: 700;
+  white-space: nowrap;
 }
 
 .name span {
   font-weight: 400;
 }
 
-.aside {
-  margin-left: auto;
-  color: var(--muted);
-  font-size: 11px;
+/* Inside the plot, over the oldest part of the trace, so that the lane is all plot. */
+.lane .name {
+  position: absolute;
+  top: 4px;
+  left: var(--gutter);
+  z-index: 1;
+  padding: 0 4px;
+  border-radius: 0 0 6px;
+  background: color-mix(in srgb, var(--screen) 75%, transparent);
 }
 
 .area {
   position: relative;
   flex: 1;
-  margin: 0 var(--margin) 7px var(--gutter);
+  margin: 3px var(--margin) 3px var(--gutter);
   container-type: size;
 }
 
@@ -53,60 +56,74 @@
   background: linear-gradient(to right, var(--grid) 1px, transparent 0) 0 0 / calc(100% / var(--seconds)) 100%;
 }
 
+/* Room for the efforts' marks. */
+.lane:first-child .area {
+  margin-bottom: 7px;
+}
+
 .loop .name {
-  margin-block: 6px;
+  margin: 6px 0 6px 8px;
 }
 
 .loop .name.below {
-  justify-content: center;
-  margin-top: 0;
+  margin: 0 0 4px var(--gutter);
+  text-align: center;
 }
 
 .loop .area {
-  margin: 0 16px 20px var(--gutter);
+  margin: 4px 16px 1.8em var(--gutter);
 }
 
-.tick {
+.rule {
   position: absolute;
   width: 100%;
   height: 1px;
   margin: 0 0 -0.5px;
   background: var(--grid);
   color: var(--muted);
-  font-size: 11px;
   font-variant-numeric: tabular-nums;
 }
 
-.tick.zero {
+.rule.zero {
   background: #3f6c69;
 }
 
-.tick span {
+.rule span {
   position: absolute;
   right: calc(100% + 4px);
   translate: 0 -50%;
 }
 
-.tick.upright {
+/* The labels at a lane's ends lean inwards, clear of the next lane's. */
+.lane .rule:first-child span {
+  translate: 0 -80%;
+}
+
+.lane .rule:last-child span {
+  translate: 0 -20%;
+}
+
+.rule.upright {
   width: 1px;
   height: 100%;
   margin: 0 0 0 -0.5px;
 }
 
-.tick.upright span {
+.rule.upright span {
   top: calc(100% + 4px);
   right: auto;
   translate: -50% 0;
 }
 
-@container (max-height: 55px) {
-  .tick.inner {
+@container (max-height: 4.5em) {
+  .rule.inner,
+  .rule.zero:not(:first-child, .upright) span {
     display: none;
   }
 }
 
-@container (max-height: 100px) {
-  .tick.quarter {
+@container (max-height: 9em) {
+  .rule.quarter {
     display: none;
   }
 }
@@ -115,17 +132,52 @@
   position: absolute;
   inset: 0 var(--margin) 0 var(--gutter);
   contain: strict;
+  pointer-events: none;
 }
 
 :host(.loops) .canvases {
   inset: 0;
 }
 
+.caveat {
+  grid-column: span 2;
+  padding: 0 8px 4px;
+  color: var(--muted);
+  text-align: center;
+}
+
+.legend {
+  position: absolute;
+  top: 5px;
+  right: 8px;
+  display: flex;
+  gap: 8px;
+  color: var(--muted);
+}
+
+.sweep {
+  position: absolute;
+  top: calc(200% / 3);
+  right: 0;
+  display: grid;
+  place-content: start end;
+  min-width: 56px;
+  height: 44px;
+  padding: 4px 6px;
+  outline-offset: -2px;
+}
+
+.sweep span {
+  padding: 1px 8px;
+  border-radius: 999px;
+  background: var(--surface);
+  color: var(--accent);
+  font-weight: 700;
+}
+
 .state {
   position: absolute;
-  inset: 1px 0 auto;
-  display: flex;
-  justify-content: center;
+  inset: calc(100% / 3 + 4px) 8px auto auto;
 }
 
 .state p {
@@ -133,5 +185,6 @@
   border-radius: 999px;
   background: var(--ink);
   color: var(--screen);
+  font-size: 1.1em;
   font-weight: 700;
 }

@@ -6,12 +6,12 @@
       </p>
       <div #area class="area">
         @for (tick of loop.y.ticks; track $index) {
-          <div class="tick" [class]="tick.kind" [style.bottom.%]="tick.percent">
+          <div class="rule" [class]="tick.kind" [style.bottom.%]="tick.percent">
             <span>{{ tick.label }}</span>
           </div>
         }
         @for (tick of loop.x.ticks; track $index) {
-          <div class="tick upright" [class]="tick.kind" [style.left.%]="tick.percent">
+          <div class="rule upright" [class]="tick.kind" [style.left.%]="tick.percent">
             <span>{{ tick.label }}</span>
           </div>
         }
@@ -21,30 +21,39 @@
       </p>
     </div>
   }
+  @if (hasSquareLoop()) {
+    <p class="caveat">An ideal ventilator holds its pressure exactly, hence the straight sides.</p>
+  }
 } @else {
   @for (lane of lanes(); track $index) {
     <div class="lane" role="img" [attr.aria-label]="lane.name + ' waveform in ' + lane.unit">
-      <p class="name" [style.color]="lane.colour">
-        {{ lane.name }} <span>{{ lane.unit }}</span>
-        @if ($first) {
-          <span class="aside">▲ patient-triggered</span>
-        } @else if ($last) {
-          <span class="aside">{{ sweepS() }} s sweep</span>
-        }
-      </p>
       <div #area class="area" [style.--seconds]="sweepS()">
         @for (tick of lane.ticks; track $index) {
-          <div class="tick" [class]="tick.kind" [style.bottom.%]="tick.percent">
+          <div class="rule" [class]="tick.kind" [style.bottom.%]="tick.percent">
             <span>{{ tick.label }}</span>
           </div>
         }
       </div>
+      <p class="name" [style.color]="lane.colour">
+        {{ lane.name }} <span>{{ lane.unit }}</span>
+      </p>
     </div>
   }
+  <p class="legend">
+    @if (showsTriggered()) {
+      <span>▲ triggered</span>
+    }
+    @if (showsMissed()) {
+      <span>△ missed</span>
+    }
+  </p>
+  <button type="button" class="sweep" (click)="nextSweep()">
+    <span>{{ sweepS() }} s sweep</span>
+  </button>
 }
 <div #canvases class="canvases" aria-hidden="true"></div>
 <div class="state" role="status">
-  @switch (session().live.runState()) {
+  @switch (live().runState()) {
     @case ('paused') {
       <p>Paused</p>
     }

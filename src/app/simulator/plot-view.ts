@@ -17,8 +17,11 @@ import { LOOPS, Loops } from '../../plot/loops';
 import { COLOURS, measureLayout } from '../../plot/plot';
 import { CHANNELS, ScaleTracker, shareOf, type Channel } from '../../plot/scales';
 import { Waveforms } from '../../plot/waveforms';
-import type { Session } from '../session/session';
+import { MODES } from '../../sim/settings/modes';
+import { SWEEPS_S } from '../../storage/records';
+import { Dialogs } from '../services/dialogs';
 import { UserData } from '../services/user-data';
+import type { LiveSimulation } from '../session/live-simulation';
 
 interface Axis {
   readonly name: string;
@@ -28,7 +31,11 @@ interface Axis {
   readonly ticks: readonly { readonly label: string; readonly percent: number; readonly kind: string }[];
 }
 
-const NAMES: Readonly<Record<Channel, string>> = { pressureCmH2O: 'Pressure', flowLpm: 'Flow', volumeMl: 'Volume' };
+const NAMES: Readonly<Record<Channel, string>> = {
+  pressureCmH2O: 'Pressure',
+  flowLpm: 'Flow',
+  volumeMl: 'Lung volume',
+};
 
 /** The axes, which change seldom and are plain elements, over the canvases that change on every frame. */
 @Component({
@@ -39,19 +46,24 @@ const NAMES: Readonly<Record<Channel, string>> = { pressureCmH2O: 'Pressure', fl
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class PlotView {
-  readonly session = input.required<Session>();
+  readonly live = input.required<LiveSimulation>();
   readonly showsLoops = input.required<boolean>();
 
   private readonly data = inject(UserData);
+  private readonly dialogs = inject(Dialogs);
   private readonly canvasHost = viewChild.required<ElementRef<HTMLElement>>('canvases');
   private readonly areas = viewChildren<ElementRef<HTMLElement>>('area');
   private readonly size = signal('');
-  private readonly tracker = computed(() => new ScaleTracker(this.session().live.samples));
+  private readonly tracker = computed(() => new ScaleTracker(this.live().samples));
   private readonly scales = linkedSignal(() => this.tracker().update());
 
   protected readonly sweepS = computed(() => this.data.preferences().sweepS);
   protected readonly lanes = computed(() => CHANNELS.map((channel) => this.axisOf(channel)));
   protected readonly loops = computed(() => LOOPS.map(({ x, y }) => ({ x: this.axisOf(x), y: this.axisOf(y) })));
+  protected readonly hasSquareLoop = computed(() => MODES[this.live().settings().mode].controlVariable === 'pressure');
+  /** The legend names a mark only while one is in view. */
+  protected readonly showsTriggered = signal(false);
+  protected readonly showsMissed = signal(false);
 
   constructor() {
     const observer = new ResizeObserver(([{ contentRect }]) => {
@@ -65,27 +77,40 @@ export class PlotView {
 
     afterRenderEffect((onCleanup) => {
       if (!this.size()) return;
-      const [session, tracker, scales] = [this.session(), this.tracker(), this.scales()];
+      const [live, tracker, scales] = [this.live(), this.tracker(), this.scales()];
+      // The caveat takes a line from the loops.
+      if (this.showsLoops()) this.hasSquareLoop();
       const areas = this.areas().map((area) => area.nativeElement);
       const layout = measureLayout(this.canvasHost().nativeElement, areas, scales);
       const plot = this.showsLoops()
-        ? new Loops(session.live.samples, layout)
-        : new Waveforms(session.live.samples, layout, this.sweepS());
+        ? new Loops(live.samples, layout)
+        : new Waveforms(live.samples, layout, this.sweepS());
 
       const draw = (): void => {
+        const { lastTriggerS, missedEffortsS } = live.samples;
+        const leftEdgeS = live.timeS - this.sweepS();
+        this.showsTriggered.set(lastTriggerS > leftEdgeS);
+        this.showsMissed.set((missedEffortsS.at(-1) ?? -Infinity) > leftEdgeS);
         const needed = tracker.update();
         // New scales bring this effect round again, with new axes and a new plot.
         if (needed !== scales) this.scales.set(needed);
-        else plot.draw(session.live.displayTimeS, session.live.isRunning());
+        else plot.draw(live.displayTimeS, live.isRunning());
       };
       // A pause must stop the scrolling.
-      session.live.runState();
+      live.runState();
       untracked(draw);
-      session.live.onFrame = draw;
+      live.onFrame = draw;
       onCleanup(() => {
-        if (session.live.onFrame === draw) session.live.onFrame = null;
+        if (live.onFrame === draw) live.onFrame = null;
       });
     });
+  }
+
+  protected async nextSweep(): Promise<void> {
+    const sweepS = SWEEPS_S[(SWEEPS_S.indexOf(this.sweepS()) + 1) % SWEEPS_S.length];
+    await this.data
+      .updatePreferences({ sweepS })
+      .catch((error: unknown) => this.dialogs.toastFailure('Not changed.', error));
   }
 
   private axisOf(channel: Channel): Axis {

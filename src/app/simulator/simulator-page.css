@@ -3,79 +3,62 @@
 }
 
 main {
+  --key-height: clamp(44px, 5.2vh, 56px);
+  --safe-top: var(--ion-safe-area-top, 0px);
+  --safe-bottom: var(--ion-safe-area-bottom, 0px);
+  --safe-left: var(--ion-safe-area-left, 0px);
+  --safe-right: var(--ion-safe-area-right, 0px);
   display: grid;
-  flex: none;
-  grid-template: 'bar' auto 'alarms' auto 'plot' minmax(120px, 1fr) 'readings' auto 'holds' auto / minmax(0, 1fr);
-  height: calc(100% * (1 - var(--sheet-share)));
-  overflow: hidden auto;
-}
-
-main.wide {
   grid-template:
-    'bar alarms' auto
-    'plot panels' minmax(120px, 1fr)
-    'readings panels' auto
-    'readings holds' 55px
-    / minmax(0, 1fr) calc(clamp(320px, 38%, 400px) + var(--ion-safe-area-right, 0px));
+    'bar' max-content
+    'status' max-content
+    'plot' minmax(96px, 1fr)
+    'readings' max-content
+    'holds' max-content
+    'sheet' max-content
+    / minmax(0, 1fr);
   height: 100%;
-  padding-bottom: var(--ion-safe-area-bottom, 0px);
+  overflow: hidden auto;
+  /* Larger text takes its room from the traces, for as long as the screen has any to give. */
+  font-size: min(1rem, max(16px, 3.1vh - var(--safe-top) / 16));
+  touch-action: manipulation;
 }
 
 .bar {
   grid-area: bar;
   gap: 0;
-  min-height: calc(46px + var(--ion-safe-area-top, 0px));
+  min-height: calc(44px + var(--safe-top));
   padding-right: 0;
-  padding-left: calc(12px + var(--ion-safe-area-left, 0px));
-}
-
-.heading {
-  display: -webkit-box;
-  flex: 1;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
-  overflow: hidden;
-  font-size: 0.875rem;
-  line-height: 1.2;
-  overflow-wrap: anywhere;
+  padding-left: calc(12px + var(--safe-left));
 }
 
 .bar h1 {
-  display: inline;
-  font-size: inherit;
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+  overflow: hidden;
+  font-size: min(1em, 20px);
+  line-height: 1.15;
+  overflow-wrap: anywhere;
 }
 
-.heading b {
-  margin-right: 3px;
-  color: var(--accent);
+.pill {
+  padding: 0 10px;
+  font-size: min(0.9375em, 20px);
 }
 
 /* A dot on Save while there is something to save. */
 .unsaved {
-  background: radial-gradient(circle at 35px 9px, var(--accent) 4px, transparent 4.5px);
+  background: radial-gradient(circle at right 5px top 11px, var(--accent) 3.5px, transparent 4px);
+  border-radius: 0;
 }
 
 .icon-button {
   font-size: 22px;
 }
 
-.toggle {
-  min-height: 44px;
-  padding: 0 2px 0 6px;
-  font-size: 0.8125rem;
-  font-weight: 650;
-}
-
-.toggle span {
-  display: block;
-  min-width: 3.75rem;
-  padding: 6px 0;
-  border: 1px solid var(--outline);
-  border-radius: 999px;
-}
-
-app-alarm-banner {
-  grid-area: alarms;
+app-status-line {
+  grid-area: status;
 }
 
 app-plot-view {
@@ -90,26 +73,51 @@ app-hold-bar {
   grid-area: holds;
 }
 
-app-control-panels {
-  grid-area: panels;
+app-control-sheet {
+  grid-area: sheet;
 }
 
-.wide app-monitor-strip {
-  padding-bottom: 4px;
+/* The raised sheet covers them, and a row of half digits would invite a misreading. */
+.raised app-monitor-strip,
+.raised app-hold-bar {
+  visibility: hidden;
 }
 
-.wide app-plot-view,
-.wide app-monitor-strip {
-  margin-left: var(--ion-safe-area-left, 0px);
-}
+/* The width keeps an upright phone upright when its keyboard takes half of the height. */
+@media (orientation: landscape) and (min-width: 560px) {
+  main {
+    --key-height: clamp(44px, 50vh - 142px, 64px);
+    grid-template:
+      'bar status' max-content
+      'plot holds' max-content
+      'plot sheet' 1fr
+      'readings sheet' max-content
+      / minmax(0, 1fr) calc(clamp(300px, 40%, 26em) + var(--safe-right));
+  }
 
-.wide app-alarm-banner,
-.wide app-hold-bar,
-.wide app-control-panels {
-  border-right: var(--ion-safe-area-right, 0px) solid transparent;
-  background-color: var(--ground);
-}
+  app-plot-view,
+  app-monitor-strip {
+    margin-left: var(--safe-left);
+  }
 
-.wide app-alarm-banner {
-  margin-top: var(--ion-safe-area-top, 0px);
+  app-monitor-strip {
+    margin-bottom: max(2px, var(--safe-bottom));
+  }
+
+  app-status-line {
+    margin-top: var(--safe-top);
+  }
+
+  app-status-line,
+  app-hold-bar {
+    margin-right: var(--safe-right);
+  }
+
+  .raised app-monitor-strip {
+    visibility: visible;
+  }
+
+  .raised app-hold-bar {
+    display: none;
+  }
 }

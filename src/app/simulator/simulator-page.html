@@ -1,43 +1,45 @@
-@if (current.session(); as session) {
-  <main [class.wide]="isWide()" [style.--sheet-share]="reservedShare()">
+@if (session(); as session) {
+  @let live = session.live;
+  <main [class.raised]="sheetStop() === 'raised'">
     <div class="bar">
       <button type="button" class="icon-button" aria-label="Back" (click)="navigation.back()">
         <app-icon [icon]="icons.chevronBack" />
       </button>
-      <div class="heading">
-        <b>{{ modeLabel(session.live.settings().mode) }}</b>&ngsp;
-        <h1>
-          <bdi>{{ session.title() }}</bdi>
-        </h1>
-      </div>
-      <button type="button" class="toggle" (click)="showsLoops.set(!showsLoops())">
-        <span>{{ showsLoops() ? 'Waves' : 'Loops' }}</span>
-      </button>
-      <button
-        type="button"
-        class="icon-button"
-        aria-label="Save"
-        [class.unsaved]="session.hasUnsavedChanges()"
-        (click)="current.save(session)"
-      >
-        <app-icon [icon]="icons.saveOutline" />
+      <h1>
+        <bdi>{{ session.title() }}</bdi>
+      </h1>
+      <button type="button" class="pill" [class.unsaved]="session.hasUnsavedChanges()" (click)="save(session)">
+        Save
       </button>
       <button type="button" class="icon-button" aria-label="Menu" aria-haspopup="dialog" (click)="showMenu(session)">
         <app-icon [icon]="icons.ellipsisVertical" />
       </button>
     </div>
-    <app-alarm-banner [session]="session" />
-    <app-plot-view [session]="session" [showsLoops]="showsLoops()" />
-    <app-monitor-strip [readings]="session.live.readings()" />
-    <app-hold-bar [session]="session" />
-    @if (isWide()) {
-      <app-control-panels [session]="session" [(panel)]="panel" />
-    }
+    <app-status-line
+      [live]="live"
+      [aims]="aims()"
+      [isListOpen]="sheetStop() === 'raised'"
+      (listToggled)="moveSheet(sheetStop() === 'raised' ? 'working' : 'raised')"
+    />
+    <app-plot-view [live]="live" [showsLoops]="showsLoops()" />
+    <app-monitor-strip [live]="live" />
+    <app-hold-bar [live]="live" [(showsLoops)]="showsLoops" />
+    <app-control-sheet #sheet [stop]="sheetStop()" (stopChange)="moveSheet($event)">
+      <app-control-panels
+        [live]="live"
+        [briefLabel]="aims() ? 'Aims' : 'Notes'"
+        [isTucked]="sheet.isTucked()"
+        (stopWanted)="moveSheet($event)"
+      />
+      @if (sheet.isRaised()) {
+        <app-case-brief
+          raised
+          [session]="session"
+          [aims]="aims()"
+          [isBriefing]="isBriefing()"
+          (closed)="moveSheet('working')"
+        />
+      }
+    </app-control-sheet>
   </main>
-  <app-control-sheet
-    [session]="session"
-    [isOpen]="isOnScreen() && !isWide()"
-    [(share)]="sheetShare"
-    [(panel)]="panel"
-  />
 }

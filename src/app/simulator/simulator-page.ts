@@ -5,85 +5,96 @@ import {
   computed,
   DestroyRef,
   inject,
+  linkedSignal,
   signal,
 } from '@angular/core';
-import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
-import { chevronBack, ellipsisVertical, saveOutline } from 'ionicons/icons';
-import { fromEvent, map } from 'rxjs';
-import { modeLabel } from '../../sim/settings/field-text';
-import { CurrentSession } from '../session/current-session';
-import type { Session } from '../session/session';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { chevronBack, ellipsisVertical } from 'ionicons/icons';
+import { judgeAims } from '../../sim/scenarios/aims';
+import { isOwnPatient } from '../../sim/scenarios/scenarios';
 import { AppState } from '../services/app-state';
 import { Dialogs } from '../services/dialogs';
-import { Icon } from '../widgets/icon';
 import { Navigation } from '../services/navigation';
-import { AlarmBanner } from './alarm-banner';
-import { ControlPanels, type Panel } from './control-panels';
-import { ControlSheet, WORKING_SHARE } from './control-sheet';
+import { CurrentSession } from '../session/current-session';
+import type { Session } from '../session/session';
+import { Icon } from '../widgets/icon';
+import { CaseBrief } from './case-brief';
+import { ControlPanels } from './control-panels';
+import { ControlSheet, type SheetStop } from './control-sheet';
 import { HoldBar } from './hold-bar';
+import { keepAwakeWhile } from './keep-awake';
 import { MonitorStrip } from './monitor-strip';
 import { PlotView } from './plot-view';
-
-/** The width keeps an upright phone upright when its keyboard takes half of the height. */
-const WIDE_SCREEN = '(orientation: landscape) and (min-width: 640px)';
+import { StatusLine } from './status-line';
 
 @Component({
   selector: 'app-simulator-page',
-  imports: [AlarmBanner, ControlPanels, ControlSheet, HoldBar, Icon, MonitorStrip, PlotView],
+  imports: [CaseBrief, ControlPanels, ControlSheet, HoldBar, Icon, MonitorStrip, PlotView, StatusLine],
   templateUrl: './simulator-page.html',
   styleUrl: './simulator-page.css',
   host: { class: 'bedside', '(window:beforeunload)': 'warnIfUnsaved($event)' },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class SimulatorPage {
+  private readonly current = inject(CurrentSession);
   private readonly dialogs = inject(Dialogs);
   private readonly changeDetector = inject(ChangeDetectorRef);
-  private readonly wideQuery = matchMedia(WIDE_SCREEN);
-  private shownSession: Session | null = null;
+  /** Ionic keeps this page alive under the summary, and while it slides out. */
+  private isOnScreen = false;
 
-  protected readonly current = inject(CurrentSession);
   protected readonly navigation = inject(Navigation);
-  protected readonly icons = { chevronBack, ellipsisVertical, saveOutline };
-  protected readonly modeLabel = modeLabel;
+  protected readonly icons = { chevronBack, ellipsisVertical };
 
-  /** Ionic keeps this page alive under the summary. */
-  protected readonly isOnScreen = signal(false);
+  protected readonly session = signal(this.current.session());
   protected readonly showsLoops = signal(false);
-  protected readonly panel = signal<Panel>('ventilator');
-  protected readonly sheetShare = signal(WORKING_SHARE);
-  /** Above its working height the sheet covers the traces instead of squeezing them. */
-  protected readonly reservedShare = computed(() => Math.min(this.sheetShare(), WORKING_SHARE));
-  protected readonly isWide = toSignal(fromEvent(this.wideQuery, 'change').pipe(map(() => this.wideQuery.matches)), {
-    initialValue: this.wideQuery.matches,
+  protected readonly isBriefing = linkedSignal(() => this.session()?.opensOnBrief ?? false);
+  protected readonly sheetStop = linkedSignal<SheetStop>(() => (this.session()?.opensOnBrief ? 'raised' : 'working'));
+
+  /** Null unless the patient is still the scenario's own. */
+  protected readonly aims = computed(() => {
+    const { scenario, live } = this.session() ?? {};
+    if (!scenario || !live || !isOwnPatient(scenario, live.settings())) return null;
+    return judgeAims(scenario, live.settings(), live.observation());
   });
 
   constructor() {
-    inject(DestroyRef).onDestroy(() => this.shownSession?.live.setOnScreen(false));
+    keepAwakeWhile(() => this.session()?.live.isRunning() ?? false);
+    inject(DestroyRef).onDestroy(() => this.session()?.live.setOnScreen(false));
     const { wentToBackground$ } = inject(AppState);
     wentToBackground$.pipe(takeUntilDestroyed()).subscribe(() => {
-      const session = this.current.session();
-      if (session?.live.runState() === 'running') session.live.setRunState('paused');
+      const live = this.session()?.live;
+      if (live?.runState() === 'running') live.setRunState('paused');
     });
   }
 
   ionViewWillEnter(): void {
-    this.shownSession = this.current.session();
-    this.shownSession?.live.setOnScreen(true);
-    this.isOnScreen.set(true);
+    this.isOnScreen = true;
+    this.session.set(this.current.session());
+    this.session()?.live.setOnScreen(true);
   }
 
   ionViewWillLeave(): void {
-    this.shownSession?.live.setOnScreen(false);
-    this.isOnScreen.set(false);
-    // Ionic has already detached this page, so nothing else would close the sheet and stop the tone.
+    this.isOnScreen = false;
+    this.session()?.live.setOnScreen(false);
+    // Ionic has already detached this page, so nothing else would stop the tone and let the screen sleep.
     this.changeDetector.detectChanges();
+  }
+
+  protected moveSheet(stop: SheetStop): void {
+    this.sheetStop.set(stop);
+    if (stop !== 'raised') this.isBriefing.set(false);
   }
 
   protected warnIfUnsaved(event: BeforeUnloadEvent): void {
     if (this.current.session()?.hasUnsavedChanges()) event.preventDefault();
   }
 
+  protected async save(session: Session): Promise<void> {
+    if (this.isOnScreen) await this.current.save(session);
+  }
+
   protected async showMenu(session: Session): Promise<void> {
+    if (!this.isOnScreen) return;
     const choice = await this.dialogs.menu(session.title(), [{ answer: 'summary', text: 'Session summary' }]);
     if (choice) this.navigation.openSummary(session.logId);
   }

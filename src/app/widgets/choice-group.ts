@@ -13,7 +13,8 @@ import { ChangeDetectionStrategy, Component, input, output } from '@angular/core
   styles: `
     :host {
       display: flex;
-      border-radius: 999px;
+      flex-wrap: wrap;
+      border-radius: 22px;
       background: var(--surface);
       box-shadow: inset 0 0 0 1px var(--line);
     }
@@ -21,9 +22,10 @@ import { ChangeDetectionStrategy, Component, input, output } from '@angular/core
       flex: 1 1 auto;
       min-width: 44px;
       min-height: 44px;
-      padding: 0 4px;
+      padding: 0 2px;
       border-radius: 999px;
-      font-size: 0.875rem;
+      font-size: 0.875em;
+      white-space: nowrap;
       font-weight: 650;
     }
     [aria-pressed='true'] {

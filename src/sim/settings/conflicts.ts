@@ -1,6 +1,6 @@
 import { SAME_FRACTION, SAME_INSTANT_S } from '../tolerances';
 import { modeLabel, roundTo } from './field-text';
-import { FIELD_KEYS, FIELDS, isChoiceKey } from './fields';
+import { choicesOf, FIELD_KEYS, FIELDS, isChoiceKey } from './fields';
 import { hasSetRate, mandatoryInspTimeS, MODE_KEYS, MODES, setInspToExpRatio } from './modes';
 import type { Change, FieldKey, Settings } from './settings';
 
@@ -63,7 +63,7 @@ export function inverseRatio(settings: Settings): number | null {
 
 function unmetRequirement(key: FieldKey, value: unknown): string | null {
   if (isChoiceKey(key)) {
-    const allowed: unknown[] = FIELDS[key].choices.map((choice) => choice.value);
+    const allowed: unknown[] = choicesOf(key).map((choice) => choice.value);
     return allowed.includes(value) ? null : `one of ${allowed.join(', ')}`;
   }
   const { min, max } = FIELDS[key];

@@ -1,4 +1,4 @@
-import { FIELDS, isChoiceKey, type Choice, type Quantity } from './fields';
+import { choicesOf, FIELDS, isChoiceKey, type Quantity } from './fields';
 import { MODES } from './modes';
 import type { FieldKey, Mode } from './settings';
 
@@ -38,8 +38,7 @@ export function formatQuantity(quantity: Quantity, value: number, volumeUnit: Vo
 /** A setting's value in the screen's words, such as "500 mL" or "PC-CMV". */
 export function formatSetting(key: FieldKey, value: number | string, volumeUnit: VolumeUnit): string {
   if (!isChoiceKey(key)) return formatQuantity(FIELDS[key], Number(value), volumeUnit);
-  const choices: readonly Choice[] = FIELDS[key].choices;
-  return choices.find((choice) => choice.value === value)?.label ?? String(value);
+  return choicesOf(key).find((choice) => choice.value === value)?.label ?? String(value);
 }
 
 export function modeLabel(mode: Mode): string {
@@ -81,5 +80,10 @@ function readNumber(quantity: Quantity, text: string, volumeUnit: VolumeUnit): n
 export function stepFrom(quantity: Quantity, value: number, direction: 1 | -1): number {
   const notch = roundTo(value / quantity.step, 6);
   const next = (direction === 1 ? Math.floor(notch) : Math.ceil(notch)) + direction;
-  return Math.min(quantity.max, Math.max(quantity.min, roundTo(next * quantity.step, quantity.decimals)));
+  return snapToStep(quantity, next * quantity.step);
+}
+
+/** The nearest notch, clamped to the range. */
+export function snapToStep({ min, max, step, decimals }: Quantity, value: number): number {
+  return Math.min(max, Math.max(min, roundTo(Math.round(value / step) * step, decimals)));
 }

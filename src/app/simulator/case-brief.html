@@ -1,0 +1,58 @@
+@let scenario = session().scenario;
+<div class="grip"></div>
+<!-- Focusable, so that the keyboard can scroll it. -->
+<div class="text" tabindex="0" role="region" aria-label="About this case">
+  @if (scenario && aims(); as aims) {
+    @if (isSolved()) {
+      <h2>All aims met</h2>
+    } @else {
+      <h2>{{ scenario.summary }}</h2>
+      <p class="note">Ideal body weight {{ scenario.settings.ibwKg }} kg. {{ scenario.description }}</p>
+    }
+    <ul class="aims" aria-label="Aims">
+      @for (aim of aims; track aim.text) {
+        <li>
+          <span
+            class="tick"
+            role="img"
+            [class.met]="aim.isMet"
+            [attr.aria-label]="aim.isMet ? 'Met' : 'Not met'"
+          ></span>
+          <span class="aim">{{ aim.text }}</span>
+          <span class="note value">{{ aim.value }}</span>
+        </li>
+      }
+    </ul>
+    @if (isBriefing()) {
+      <p class="note">The opening settings are yours to improve.</p>
+    } @else {
+      <details [open]="isSolved()">
+        <summary>Learning points</summary>
+        <ul class="points">
+          @for (point of scenario.learningPoints; track point) {
+            <li>{{ point }}</li>
+          }
+        </ul>
+      </details>
+    }
+  } @else if (scenario) {
+    <p class="note">This is no longer the scenario's patient, so its story and aims do not apply.</p>
+  }
+  @if (!isBriefing()) {
+    @if (session().text().notes; as notes) {
+      <h2>Your notes</h2>
+      <p class="notes" dir="auto">{{ notes }}</p>
+    }
+    <details [open]="!aims()">
+      <summary>What this model leaves out</summary>
+      <ul class="points">
+        <li>The ventilator is ideal: it has no rise time, and pressure does not dip before a trigger.</li>
+        <li>The volume trace is the gas in the lung, so it does not reset with each breath.</li>
+        <li>There is no gas exchange, recruitment or flow limitation, and drive does not respond to support.</li>
+      </ul>
+    </details>
+  }
+</div>
+<button type="button" class="pill" [class]="isBriefing() ? 'filled' : 'outlined'" (click)="closed.emit()">
+  {{ isBriefing() ? 'Start' : 'Close' }}
+</button>

@@ -1,0 +1,21 @@
+import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
+import type { AimStatus } from '../../sim/scenarios/aims';
+import type { Session } from '../session/session';
+
+/** The case in words: a scenario's story, aims and learning points, the user's notes, and the model's limits. */
+@Component({
+  selector: 'app-case-brief',
+  templateUrl: './case-brief.html',
+  styleUrl: './case-brief.css',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class CaseBrief {
+  readonly session = input.required<Session>();
+  /** Null where there is no scenario, or the patient is no longer its own. */
+  readonly aims = input.required<readonly AimStatus[] | null>();
+  /** The scenario has just opened, so nothing may give its answer away. */
+  readonly isBriefing = input.required<boolean>();
+  readonly closed = output();
+
+  protected readonly isSolved = computed(() => this.aims()?.every(({ isMet }) => isMet) ?? false);
+}

@@ -1,0 +1,52 @@
+@let leftS = live().silenceLeftS();
+@let level = priority();
+<div class="line" [class]="level">
+  <p role="alert" [class.crowded]="alarmText().length > 60">
+    @if (level) {
+      <b>{{ priorityLabels[level] }}</b> {{ alarmText() }}
+    }
+  </p>
+  @if (aims(); as aims) {
+    @let progress = 'Aims: ' + metCount() + ' of ' + aims.length + ' met';
+    @if (!level) {
+      <button type="button" class="progress" [attr.aria-expanded]="isListOpen()" (click)="listToggled.emit()">
+        <span class="ticks" role="img" [attr.aria-label]="progress">
+          @for (aim of aims; track $index) {
+            <span class="tick" [class.met]="aim.isMet"></span>
+          }
+        </span>
+        <span class="next">
+          @if (nextAim(); as next) {
+            <span>Next: {{ next.text }}</span> <small>{{ next.value }}</small>
+          } @else {
+            <span class="solved" role="status">All aims met</span> <small>See the learning points</small>
+          }
+        </span>
+        <app-icon [icon]="icons.chevronForward" />
+      </button>
+    } @else if (alarms().length < 3) {
+      <button
+        type="button"
+        class="small"
+        [attr.aria-label]="progress"
+        [attr.aria-expanded]="isListOpen()"
+        (click)="listToggled.emit()"
+      >
+        <span class="count">{{ metCount() }}/{{ aims.length }}</span> Aims
+      </button>
+    }
+  } @else if (!level) {
+    <p class="quiet">No alarms</p>
+  }
+  @if (level && level !== 'advisory') {
+    <button
+      type="button"
+      class="small"
+      [attr.aria-label]="leftS ? 'Silenced for ' + leftS + ' s: tap to end' : 'Silence for ' + silenceS + ' s'"
+      (click)="live().toggleSilence()"
+    >
+      <app-icon [icon]="leftS ? icons.notificationsOff : icons.notifications" />
+      {{ leftS ? leftS + ' s' : 'Silence' }}
+    </button>
+  }
+</div>

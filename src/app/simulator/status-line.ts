@@ -1,0 +1,62 @@
+import { ChangeDetectionStrategy, Component, computed, effect, inject, input, output } from '@angular/core';
+import { chevronForward, notifications, notificationsOff } from 'ionicons/icons';
+import { SILENCE_S } from '../../sim/monitor/alarm-episodes';
+import { ALARMS, type Priority } from '../../sim/monitor/alarms';
+import type { AimStatus } from '../../sim/scenarios/aims';
+import type { LiveSimulation } from '../session/live-simulation';
+import { Icon } from '../widgets/icon';
+import { AlarmTone } from './alarm-tone';
+
+/** One line of fixed height: the alarms, or while there are none, the scenario's next aim. */
+@Component({
+  selector: 'app-status-line',
+  imports: [Icon],
+  templateUrl: './status-line.html',
+  styleUrl: './status-line.css',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class StatusLine {
+  readonly live = input.required<LiveSimulation>();
+  readonly aims = input.required<readonly AimStatus[] | null>();
+  readonly isListOpen = input.required<boolean>();
+  readonly listToggled = output();
+
+  protected readonly icons = { chevronForward, notifications, notificationsOff };
+  protected readonly silenceS = SILENCE_S;
+  protected readonly priorityLabels: Record<Priority, string> = {
+    high: 'High',
+    medium: 'Medium',
+    advisory: 'Advisory',
+  };
+
+  protected readonly alarms = computed(() => this.live().alarms());
+  protected readonly priority = computed(() =>
+    this.alarms()
+      .map((id) => ALARMS[id].priority)
+      .at(0),
+  );
+  protected readonly alarmText = computed(() => {
+    const { result, isOld } = this.live().holds.inspiratory();
+    const needsHold = isOld || result === 'patientEffort';
+    return this.alarms()
+      .map((id) => ALARMS[id].label + (id === 'drivingPressure' && needsHold ? ': needs a new hold' : ''))
+      .join(' · ');
+  });
+
+  protected readonly metCount = computed(() => this.aims()?.filter(({ isMet }) => isMet).length ?? 0);
+  protected readonly nextAim = computed(() => this.aims()?.find(({ isMet }) => !isMet));
+
+  private readonly audiblePriority = computed(() => {
+    const priority = this.priority();
+    const isAudible = this.live().isRunning() && this.live().silenceLeftS() === 0;
+    return isAudible && priority !== 'advisory' ? priority : undefined;
+  });
+
+  constructor() {
+    const tone = inject(AlarmTone);
+    effect((onCleanup) => {
+      const priority = this.audiblePriority();
+      if (priority) onCleanup(tone.start(priority));
+    });
+  }
+}

@@ -1,0 +1,53 @@
+import { DestroyRef, Directive, inject, output } from '@angular/core';
+
+const FIRST_REPEAT_MS = 450;
+const REPEAT_MS = 80;
+
+/** A button that acts once on a tap, and again and again while it is held. */
+@Directive({
+  selector: 'button[appRepeatOnHold]',
+  host: {
+    '(pointerdown)': 'press()',
+    '(pointerup)': 'release()',
+    '(pointercancel)': 'release()',
+    '(pointerleave)': 'release()',
+    '(click)': 'click($event)',
+    // Android would answer a long press with a menu, and end the touch.
+    '(contextmenu)': '$event.preventDefault()',
+  },
+})
+export class RepeatOnHold {
+  readonly appRepeatOnHold = output();
+
+  private timer?: ReturnType<typeof setTimeout>;
+  private hasRepeated = false;
+
+  constructor() {
+    inject(DestroyRef).onDestroy(() => {
+      this.release();
+    });
+  }
+
+  protected press(): void {
+    this.release();
+    this.hasRepeated = false;
+    this.repeatAfter(FIRST_REPEAT_MS);
+  }
+
+  protected release(): void {
+    clearTimeout(this.timer);
+  }
+
+  protected click({ detail: pressCount }: MouseEvent): void {
+    // The click that ends a hold is no further step. A key's click follows no press.
+    if (!this.hasRepeated || pressCount === 0) this.appRepeatOnHold.emit();
+  }
+
+  private repeatAfter(delayMs: number): void {
+    this.timer = setTimeout(() => {
+      this.hasRepeated = true;
+      this.repeatAfter(REPEAT_MS);
+      this.appRepeatOnHold.emit();
+    }, delayMs);
+  }
+}
