@@ -1,20 +1,24 @@
 import js from '@eslint/js';
 import angular from 'angular-eslint';
+import playwright from 'eslint-plugin-playwright';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import ts from 'typescript-eslint';
 
-const TESTS = ['**/*.spec.ts', '**/testing/**', 'e2e/**', 'bench/**', '*.config.ts'];
+const TESTS = ['**/*.spec.ts', '**/testing/**', 'e2e/**', 'integration/**', 'bench/**', '*.config.ts'];
 
-/** Imports run one way: see docs/code.md. */
-const forbidImports = (folder, siblings) => ({
-  files: [`src/${folder}/**/*.ts`],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      { patterns: ['@angular/*', '@ionic/*', ...['app', ...siblings].map((sibling) => `../${sibling}/*`)] },
-    ],
-  },
-});
+/** Imports run one way: see docs/code.md. A folder gets the packages named here, and no others. */
+const restrictImports = (folder, { siblings = [], packages = [] }) => {
+  const others = ['app', 'auth', 'plot', 'sim', 'storage'].filter((name) => ![folder, ...siblings].includes(name));
+  const patterns = [
+    { regex: `^(\\.\\./)+(${others.join('|')})/`, message: `src/${folder} may not use that folder.` },
+    { regex: `^(?!${['\\.', ...packages].join('|')})`, message: `src/${folder} may not use that package.` },
+  ];
+  return {
+    files: [`src/${folder}/**/*.ts`],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+};
 
 export default defineConfig(
   globalIgnores(['.angular', 'android', 'dist', 'ios', 'test-results', 'www']),
@@ -36,12 +40,29 @@ export default defineConfig(
     files: ['src/app/**/*.html'],
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
   },
-  forbidImports('sim', ['auth', 'plot', 'storage']),
-  forbidImports('auth', ['sim', 'plot', 'storage']),
-  forbidImports('plot', ['auth', 'storage']),
-  forbidImports('storage', ['auth', 'plot']),
   {
+    files: ['e2e/**/*.ts', 'integration/**/*.ts'],
+    plugins: { playwright },
+    rules: {
+      'playwright/missing-playwright-await': 'error',
+      'playwright/no-wait-for-timeout': 'error',
+      'playwright/prefer-web-first-assertions': 'error',
+      'playwright/valid-expect': 'error',
+    },
+  },
+  restrictImports('sim', {}),
+  restrictImports('plot', { siblings: ['sim'] }),
+  restrictImports('storage', { siblings: ['sim'], packages: ['dexie$', '@capacitor/preferences$'] }),
+  restrictImports('auth', { packages: ['@supabase/supabase-js$'] }),
+  {
+    // The engine has the language and nothing else: no name of a browser or of Node is defined for it.
     files: ['src/sim/**/*.ts'],
-    rules: { 'no-restricted-globals': ['error', 'window', 'document', 'Date', 'performance', 'setTimeout'] },
+    ignores: TESTS,
+    languageOptions: { parserOptions: { lib: ['es2022'] } },
+    rules: {
+      'no-undef': 'error',
+      'no-restricted-globals': ['error', 'Date', 'globalThis'],
+      'no-restricted-syntax': ['error', 'ImportExpression'],
+    },
   },
 );

@@ -116,8 +116,7 @@
 }
 
 @container (max-height: 4.5em) {
-  .rule.inner,
-  .rule.zero:not(:first-child, .upright) span {
+  .rule.inner {
     display: none;
   }
 }
