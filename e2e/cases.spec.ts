@@ -87,19 +87,13 @@ test('a full disk keeps the dialog and its text, and a double-tapped retry saves
   expect(await app.cases.table('savedCases')).toMatchObject([{ name: 'Precious', notes: 'Long notes' }]);
 });
 
-test('a blocked database says so, and a retry saves once', async ({ app, page }) => {
+test('a blocked database says so, and a retry saves once', async ({ app }) => {
   await app.openNewCase();
-  await page.evaluate(() => {
-    indexedDB.open('ventilator-simulation').onsuccess = ({ target }) => {
-      const store = target.result.transaction('savedCases', 'readwrite').objectStore('savedCases');
-      const keepBusy = () => window.isReleased || (store.count().onsuccess = keepBusy);
-      keepBusy();
-    };
-  });
+  const release = await app.cases.blockDatabase();
   await app.button('Save').click();
   await app.type('Name', 'Patient');
   await expect(app.text('storage is blocked or busy')).toBeVisible();
-  await page.evaluate(() => (window.isReleased = true));
+  await release();
   await app.cases.submitDialog('Patient');
   await app.back();
   await expect(app.cases.caseNames()).toHaveText(['Patient']);
@@ -234,11 +228,19 @@ test.describe('another account', () => {
     await expect(app.text('not among your saved cases')).toBeVisible();
     await app.goto(`simulator/new/summary/${logId}`);
     await expect(app.text('You have no summary at this address')).toBeVisible();
-    for (let steps = 0; steps < 8 && !page.url().endsWith('.svg'); steps++) {
-      await expect(page.locator('body')).not.toContainText(/Secret|19 cmH₂O/);
-      await page.goBack();
-      await page.waitForTimeout(400);
-    }
+    await page.evaluate(() => {
+      const watch = () =>
+        /Secret|19 cmH₂O/.test(document.body.innerText) && sessionStorage.setItem('leak', location.hash);
+      new MutationObserver(watch).observe(document.body, { subtree: true, childList: true, characterData: true });
+    });
+    // Back to the first account's Simulator, wherever it lies in the history.
+    const stepsBack = await page.evaluate(
+      (url) => navigation.currentEntry.index - navigation.entries().findIndex((entry) => entry.url === url),
+      caseUrl,
+    );
+    await page.evaluate((steps) => history.go(-steps), stepsBack);
+    await expect(app.text('No saved cases yet')).toBeVisible();
+    expect(await page.evaluate(() => sessionStorage.getItem('leak'))).toBeNull();
   });
 
   test('takes over a tab that was left open', async ({ app, page, context }) => {

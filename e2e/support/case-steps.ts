@@ -7,21 +7,30 @@ export class CaseSteps {
   }
 
   caseNames = () => this.app.page.locator('app-cases-page .title');
-  summaryRows = () => this.app.page.locator('app-summary-page li');
+  summary = () => this.app.page.locator('app-summary-page:not(.ion-page-hidden)');
+  summaryRows = () => this.summary().locator('ol li');
+  earlierRuns = () => this.summary().locator('ul li');
+  total = (label) => this.summary().locator('dl > div', { hasText: label }).locator('dd');
 
   dialog = () => this.app.page.locator('app-save-dialog');
-  dialogButton = (name) => this.dialog().getByRole('button', { name });
+  dialogButton = (name) => this.dialog().getByRole('button', { name, exact: true });
+  /** The button that Enter presses: Save, Update or Save as new. */
+  defaultButton = () => this.dialog().locator('button.filled');
 
-  async submitDialog(name, notes) {
+  /** Where a case exists, it is updated unless another button is named. */
+  async submitDialog(name, notes, button = /^\s*(Save|Update)\s*$/) {
+    await expect(this.dialog()).toBeVisible();
+    await this.app.settled();
     await this.app.field('Name').fill(name);
     if (notes !== undefined) await this.app.field('Notes').fill(notes);
-    await this.dialogButton('Save').click();
+    await this.dialogButton(button).click();
     await expect(this.dialog()).toHaveCount(0);
+    await this.app.settled();
   }
 
-  async saveAs(name, notes) {
+  async saveAs(name, notes, button) {
     await this.app.button('Save').click();
-    await this.submitDialog(name, notes);
+    await this.submitDialog(name, notes, button);
   }
 
   async saveNewCase(name, notes) {
@@ -30,12 +39,69 @@ export class CaseSteps {
     await this.app.back();
     await expect(this.app.button('Menu')).toHaveCount(0);
     await expect(this.caseNames().first()).toHaveText(name);
+    await this.app.settled();
   }
 
   async caseAction(name, action) {
     await this.app.button(`Actions for ${name}`).click();
+    await expect(this.app.button(action)).toBeVisible();
+    await this.app.settled();
     await this.app.button(action).click();
     await expect(this.app.page.locator('ion-action-sheet')).toHaveCount(0);
+  }
+
+  async deleteCase(name) {
+    await this.caseAction(name, 'Delete');
+    await this.app.answer('Delete');
+  }
+
+  /** The values that the Preferences plugin holds, by their names without the user's id. */
+  keptValues() {
+    return this.app.page.evaluate(() =>
+      Object.fromEntries(
+        Object.entries(localStorage)
+          .filter(([key]) => key.startsWith('CapacitorStorage.'))
+          .map(([key, value]) => [key.slice(key.indexOf('/') + 1), JSON.parse(value)]),
+      ),
+    );
+  }
+
+  /** Holds every table from another connection. Resolves to a release, which waits for all that queued behind it. */
+  async blockDatabase() {
+    const { page } = this.app;
+    await page.evaluate(async () => {
+      const opening = indexedDB.open('ventilator-simulation');
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const db = opening.result;
+      const holdAll = () => db.transaction(db.objectStoreNames, 'readwrite');
+      const store = holdAll().objectStore('savedCases');
+      let isReleased = false;
+      const keepBusy = () => isReleased || (store.count().onsuccess = keepBusy);
+      keepBusy();
+      window.releaseDatabase = async () => {
+        isReleased = true;
+        await new Promise((resolve) => (holdAll().oncomplete = resolve));
+        db.close();
+      };
+    });
+    return () => page.evaluate(() => window.releaseDatabase());
+  }
+
+  /** Closes the app with no warning, as the system does, and leaves a blank page on the same storage. */
+  async killApp() {
+    const { page, release } = this.app;
+    const stillOpen = await page.context().newPage();
+    await stillOpen.goto(`${release.appUrl}icon.svg`);
+    await page.close({ runBeforeUnload: false });
+    this.app.page = stillOpen;
+  }
+
+  /** Closes the app, and takes its database as iOS may. */
+  async evictDatabase() {
+    await this.app.page.goto(`${this.app.release.appUrl}icon.svg`);
+    await this.app.page.evaluate(
+      () => new Promise((resolve) => (indexedDB.deleteDatabase('ventilator-simulation').onsuccess = resolve)),
+    );
   }
 
   /** Stores rows in a table behind the app's back, and returns all that it then holds. */

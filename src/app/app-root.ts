@@ -1,5 +1,6 @@
 import { afterNextRender, ChangeDetectionStrategy, Component, effect, inject, untracked } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
+import { Preferences } from '@capacitor/preferences';
 import { StatusBar, Style } from '@capacitor/status-bar';
 import { AnimationController } from '@ionic/angular/animation-controller';
 import { IonApp } from '@ionic/angular/ion-app';
@@ -43,6 +44,8 @@ export class AppRoot {
       setTimeout(() => {
         void account.authenticator.connect();
         void import('./signed-in-routes');
+        // Any call fetches the plugin's web part.
+        void Preferences.get({ key: '' });
       });
     });
   }

@@ -1,3 +1,5 @@
+import type { Origin } from '../storage/origin';
+
 /** Every address in the app. Nothing else spells or parses one. */
 export const SEGMENTS = {
   signIn: 'sign-in',
@@ -12,7 +14,7 @@ export const SEGMENTS = {
 export type HomeTab = 'scenarios' | 'cases' | 'settings';
 
 /** What the Simulator opens on. */
-export type SessionSource = 'scenario' | 'case' | 'new';
+export type SessionSource = Origin['source'];
 
 export const SIGN_IN_URL = `/${SEGMENTS.signIn}`;
 export const HOME_URL = `/${SEGMENTS.home}`;
@@ -45,6 +47,11 @@ export function listUrlOf(source: SessionSource): string {
 
 export function isInSimulator(url: string): boolean {
   return url.startsWith(`/${SEGMENTS.simulator}/`);
+}
+
+/** Whether `url` is the Simulator on this origin, or one of its summaries. */
+export function isInSimulatorOn(url: string, { source, id }: Origin): boolean {
+  return withoutSummary(url) === simulatorUrl(source, id);
 }
 
 /** Where Back leads when the history has nothing to go back to; null where it leaves the app. */

@@ -3,7 +3,7 @@ import { CasesPage } from './cases/cases-page';
 import { HomePage } from './home/home-page';
 import { SEGMENTS, simulatorPath, summaryPath, type SessionSource } from './paths';
 import { ScenariosPage } from './scenarios/scenarios-page';
-import { leaveSession, openSession } from './session/session-guards';
+import { leaveSession, openSession, resumeDraft } from './session/session-guards';
 import { SettingsPage } from './settings/settings-page';
 import { closeDialogFirst } from './services/dialogs';
 import { SimulatorPage } from './simulator/simulator-page';
@@ -22,14 +22,14 @@ function sessionRoute(source: SessionSource, id?: string): Route {
   };
 }
 
-export const SIGNED_IN_ROUTES: Routes = [
+const SCREENS: Routes = [
   {
     path: SEGMENTS.home,
     component: HomePage,
     children: [
       { path: SEGMENTS.scenarios, component: ScenariosPage },
       { path: SEGMENTS.cases, component: CasesPage, canDeactivate: [closeDialogFirst] },
-      { path: SEGMENTS.settings, component: SettingsPage },
+      { path: SEGMENTS.settings, component: SettingsPage, canDeactivate: [closeDialogFirst] },
       { path: '', pathMatch: 'full', redirectTo: SEGMENTS.scenarios },
     ],
   },
@@ -38,3 +38,6 @@ export const SIGNED_IN_ROUTES: Routes = [
   sessionRoute('new'),
   { path: '**', redirectTo: SEGMENTS.home },
 ];
+
+/** Their parent is entered once, at the start or on signing in, which is when a draft is looked for. */
+export const SIGNED_IN_ROUTES: Routes = [{ path: '', canActivate: [resumeDraft], children: SCREENS }];

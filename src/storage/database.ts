@@ -1,31 +1,69 @@
 import { Dexie, type Table } from 'dexie';
 import type { CaseRecord, LogRecord, PreferencesRecord } from './records';
+import { StorageError } from './storage-error';
 
 /** A blocked database never rejects: it just waits. */
 export const BLOCKED_AFTER_MS = 4000;
 
-export class Database extends Dexie {
-  declare readonly savedCases: Table<CaseRecord, string>;
-  declare readonly sessionLogs: Table<LogRecord, string>;
-  declare readonly preferences: Table<PreferencesRecord, string>;
+export interface Tables {
+  readonly savedCases: Table<CaseRecord, string>;
+  readonly sessionLogs: Table<LogRecord, string>;
+  readonly preferences: Table<PreferencesRecord, string>;
+}
+
+export type TableName = keyof Tables;
+
+export class Database extends Dexie implements Tables {
+  declare readonly savedCases: Tables['savedCases'];
+  declare readonly sessionLogs: Tables['sessionLogs'];
+  declare readonly preferences: Tables['preferences'];
 
   constructor() {
     super('ventilator-simulation');
-    this.version(1).stores({
+    // Version 2 only adds indexes, which Dexie builds over version 1's rows as they stand.
+    this.version(2).stores({
       savedCases: 'id, [userId+updatedAt], deleted',
-      sessionLogs: 'id, userId',
+      sessionLogs: 'id, userId, caseRef, *savedAs',
       preferences: 'userId',
     });
   }
 
-  /** Runs an operation that the user is waiting for. It always settles, and its error can be shown as it is. */
-  async attempt<Result>(operation: () => Promise<Result>): Promise<Result> {
-    try {
-      return await Dexie.Promise.resolve(operation()).timeout(BLOCKED_AFTER_MS);
-    } catch (error) {
-      this.reconnect();
-      throw new Error(explain(error as Error), { cause: error });
-    }
+  /** Stops waiting for an operation that is blocked. The operation itself may still run, once the way is clear. */
+  attempt<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return this.explained(() => Dexie.Promise.resolve(operation()).timeout(BLOCKED_AFTER_MS));
+  }
+
+  /**
+   * Runs an operation in one transaction, on that transaction's own tables. Dexie would find the transaction for
+   * the database's tables too, but loses it across `await` when other work is interleaved, and then writes outside it.
+   */
+  atomically<Result>(names: TableName[], operation: (tables: Tables) => Promise<Result>): Promise<Result> {
+    return this.transaction('rw!', names, (transaction) =>
+      operation({
+        savedCases: transaction.table<CaseRecord, string>('savedCases'),
+        sessionLogs: transaction.table<LogRecord, string>('sessionLogs'),
+        preferences: transaction.table<PreferencesRecord, string>('preferences'),
+      }),
+    );
+  }
+
+  /** Writes in one transaction. If it rejects, nothing is written, then or later; if it resolves, all is. */
+  commit<Result>(names: TableName[], operation: (tables: Tables) => Promise<Result>): Promise<Result> {
+    const write = (resolve: (result: Result) => void, reject: (error: Error) => void): void => {
+      let isAbandoned = false;
+      const deadline = setTimeout(() => {
+        isAbandoned = true;
+        reject(new Dexie.TimeoutError());
+      }, BLOCKED_AFTER_MS);
+      this.atomically(names, async (tables) => {
+        const result = await operation(tables);
+        // The last moment at which it can be rolled back. From here on, only the database says how it ended.
+        if (isAbandoned) throw new Dexie.TimeoutError();
+        clearTimeout(deadline);
+        return result;
+      }).then(resolve, reject);
+    };
+    return this.explained(() => new Promise(write));
   }
 
   /** Dexie remembers a failed open, and iOS can lose a connection: this lets a retry start with a new one. */
@@ -33,14 +71,12 @@ export class Database extends Dexie {
     this.close({ disableAutoOpen: false });
   }
 
-  purgeDeletedCases(): Promise<number> {
-    return this.savedCases.where('deleted').equals(1).delete();
+  private async explained<Result>(operation: () => Promise<Result>): Promise<Result> {
+    try {
+      return await operation();
+    } catch (error) {
+      this.reconnect();
+      throw new StorageError(error as Error);
+    }
   }
-}
-
-function explain(error: Error & { inner?: Error }): string {
-  const names = [error.name, error.inner?.name];
-  if (names.includes('QuotaExceededError')) return "This device's storage is full. Free some space and try again.";
-  if (names.includes('TimeoutError')) return "This device's storage is blocked or busy. Try again.";
-  return `This device's storage failed (${error.inner?.name ?? error.name}). Try again.`;
 }

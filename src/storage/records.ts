@@ -3,7 +3,7 @@ import type { VolumeUnit } from '../sim/settings/field-text';
 import type { SessionEvent } from '../sim/session-event';
 import type { GroupedSettings } from '../sim/settings/settings';
 
-// Stored format version 1, described in docs/storage.md. A change here needs a tested migration.
+// Stored format version 2, described in docs/storage.md. A change here needs a tested migration.
 
 export interface CaseRecord extends GroupedSettings {
   readonly id: string;
@@ -21,8 +21,10 @@ export interface CaseRecord extends GroupedSettings {
 export interface LogRecord {
   readonly id: string;
   readonly userId: string;
-  /** `scenario:ID`, `case:ID` or `new`. */
+  /** What was opened: `scenario:ID`, `case:ID` or `new`. */
   readonly caseRef: string;
+  /** Each other case that the run was saved as, as `case:ID`. Version 1 has none. */
+  readonly savedAs?: readonly string[];
   readonly startedAt: number;
   readonly durationS: number;
   readonly events: readonly SessionEvent[];
@@ -40,3 +42,8 @@ export interface Preferences {
 export type PreferencesRecord = Partial<Preferences> & { readonly userId: string };
 
 export const DEFAULT_PREFERENCES: Preferences = { volumeUnit: 'mL', sweepS: 12, heightCm: 170, sex: 'male' };
+
+/** Whether a stored value is a time that a date can be made of. */
+export function isTime(value: unknown): value is number {
+  return typeof value === 'number' && !Number.isNaN(new Date(value).getTime());
+}

@@ -1,97 +1,195 @@
-import { Dexie } from 'dexie';
 import { groupSettings } from '../sim/settings/grouped-settings';
-import type { Database } from './database';
-import { DEFAULT_PREFERENCES, type CaseRecord, type LogRecord, type Preferences } from './records';
-import { nameProblem, notesProblem, readCase, type CaseDraft, type DamagedCase, type SavedCase } from './saved-case';
+import { CaseCopies } from './case-copies';
+import { CaseRecovery } from './case-recovery';
+import { checkedText, nameOfCopy, type CaseText } from './case-text';
+import type { Database, TableName, Tables } from './database';
+import { draftRecord, readDraft, type Draft } from './draft';
+import { NEW_REF, refOfCase } from './origin';
+import { readPreferences } from './preferences';
+import type { CaseRecord, Preferences } from './records';
+import { readCase, type CaseContent, type DamagedCase, type SavedCase } from './saved-case';
+import { isWorthKeeping, readLog, type SessionLog } from './session-log';
+import type { StorageError } from './storage-error';
+import { UserKeys } from './user-keys';
+import { UserRows } from './user-rows';
 
-export type SessionLog = Omit<LogRecord, 'userId'>;
+const DRAFT_KEY = 'draft';
 
-/** One user's cases, logs and preferences. Nothing else reads or writes them, so no query can miss the scope. */
+/** One user's cases, logs, preferences and draft. Nothing else reads or writes them, so no query can miss the scope. */
 export class UserStore {
+  readonly recovery: CaseRecovery;
+
+  private readonly rows: UserRows;
+  private readonly keys: UserKeys;
+  private readonly copies: CaseCopies;
+  private isErased = false;
+
   constructor(
     private readonly db: Database,
     readonly userId: string,
-  ) {}
+  ) {
+    this.rows = new UserRows(db, userId);
+    this.keys = new UserKeys(userId);
+    this.copies = new CaseCopies(this.keys, userId);
+    this.recovery = new CaseRecovery(db, this.rows, this.copies);
+  }
 
   /** Newest first. */
   async listCases(limit: number): Promise<(SavedCase | DamagedCase)[]> {
-    const records = await this.db.savedCases
-      .where('[userId+updatedAt]')
-      .between([this.userId, Dexie.minKey], [this.userId, Dexie.maxKey])
-      .reverse()
-      .filter(({ deleted }) => !deleted)
-      .limit(limit)
-      .toArray();
-    return records.map(readCase);
+    const cases = this.rows.cases().filter(({ deleted }) => !deleted);
+    return (await cases.limit(limit).toArray()).map(readCase);
   }
 
   async getCase(id: string): Promise<SavedCase | DamagedCase | null> {
-    const record = this.ifOwn(await this.db.attempt(() => this.db.savedCases.get(id)));
+    // The copy answers for a case that is still on its way back.
+    const record = (await this.db.attempt(() => this.rows.case(id))) ?? (await this.copies.get(id));
     return record && !record.deleted ? readCase(record) : null;
   }
 
-  /** Creates or updates by the draft's id, so a retry or a double tap cannot make a second case. */
-  async saveCase({ id, name, notes, sourceScenarioId, settings }: CaseDraft): Promise<void> {
-    const problem = nameProblem(name) ?? notesProblem(notes);
-    if (problem !== null) throw new Error(problem);
-    await this.rewriteCase(id, (existing) => ({
-      id,
-      userId: this.userId,
-      name: name.trim(),
-      notes: notes.trim(),
-      sourceScenarioId,
-      ...groupSettings(settings),
-      createdAt: existing?.createdAt ?? Date.now(),
-      updatedAt: Date.now(),
-      deleted: 0,
-    }));
+  /** Creates the case with this id, or replaces it. */
+  async saveCase(id: string, content: CaseContent): Promise<void> {
+    const text = checkedText(content);
+    await this.writeCase(id, (existing) => this.recordOf(id, { ...content, ...text }, existing?.createdAt));
   }
 
-  deleteCase(id: string): Promise<void> {
-    return this.rewriteCase(id, (existing) => existing && { ...existing, deleted: 1 });
+  /** Creates a case under a name that no other has, and resolves to that name. */
+  async saveCopy(id: string, content: CaseContent): Promise<string> {
+    const text = checkedText(content);
+    const { name } = await this.writeCase(id, async (_, rows) => {
+      const others = (await rows.cases().toArray()).filter(({ deleted }) => !deleted);
+      const name = nameOfCopy(text.name, new Set(others.map((other) => other.name)));
+      return this.recordOf(id, { ...content, ...text, name });
+    });
+    return name;
+  }
+
+  /** Leaves the case's time alone, and so its place in the list. */
+  async renameCase(id: string, newText: CaseText): Promise<void> {
+    const text = checkedText(newText);
+    const record = await this.commit(['savedCases'], async ({ savedCases }, rows) => {
+      const existing = await rows.case(id);
+      if (!existing || existing.deleted) return null;
+      await savedCases.put({ ...existing, ...text });
+      return { ...existing, ...text };
+    });
+    if (!record) throw new Error('That case has been deleted.');
+    await this.copies.keep(record);
+  }
+
+  async deleteCase(id: string): Promise<void> {
+    // The copy goes first: left behind for any reason, it would bring the case back.
+    const copy = await this.copies.get(id);
+    await this.copies.remove(id);
+    try {
+      await this.deleteRows(id);
+    } catch (error) {
+      if (copy) await this.copies.keep(copy);
+      throw error;
+    }
+    // A recovery that was under way may have copied it again.
+    await this.copies.remove(id).catch(console.warn);
   }
 
   async getLog(id: string): Promise<SessionLog | null> {
-    return this.ifOwn(await this.db.attempt(() => this.db.sessionLogs.get(id)));
+    const record = await this.db.attempt(() => this.rows.log(id));
+    return record && readLog(record);
   }
 
+  /** The runs of any of these scenarios and cases, newest first. A new case's run is the case's once it is saved. */
+  async listLogs(refs: readonly string[]): Promise<SessionLog[]> {
+    const isListed = ({ caseRef, savedAs }: SessionLog): boolean =>
+      caseRef !== NEW_REF || savedAs.length === 0 || savedAs.some((ref) => refs.includes(ref));
+    return (await this.db.attempt(() => this.rows.logsOf(refs)))
+      .flatMap((record) => readLog(record) ?? [])
+      .filter((log) => isWorthKeeping(log) && isListed(log))
+      .sort((a, b) => b.startedAt - a.startedAt);
+  }
+
+  /** A blocked write is left to land when it can, since nobody would ask for a log again. */
   async saveLog(log: SessionLog): Promise<void> {
+    if (this.isErased || !isWorthKeeping(log)) return;
     await this.db.attempt(() => this.db.sessionLogs.put({ ...log, userId: this.userId }));
   }
 
+  /** Lists finished runs under the case that they led to. */
+  async linkLogs(logIds: readonly string[], caseId: string): Promise<void> {
+    for (const id of logIds) {
+      const log = await this.getLog(id);
+      if (log) await this.saveLog({ ...log, savedAs: [...log.savedAs, refOfCase(caseId)] });
+    }
+  }
+
+  async getDraft(): Promise<Draft | null> {
+    return readDraft(await this.keys.get(DRAFT_KEY));
+  }
+
+  /** Null ends the draft. */
+  setDraft(draft: Draft | null): Promise<void> {
+    return draft ? this.keys.set(DRAFT_KEY, draftRecord(draft)) : this.keys.remove(DRAFT_KEY);
+  }
+
   async getPreferences(): Promise<Preferences> {
-    return { ...DEFAULT_PREFERENCES, ...(await this.db.preferences.get(this.userId)) };
+    return readPreferences(await this.db.preferences.get(this.userId));
   }
 
   async updatePreferences(change: Partial<Preferences>): Promise<void> {
-    await this.db.attempt(() => this.db.preferences.upsert(this.userId, change));
+    await this.commit(['preferences'], ({ preferences }) => preferences.upsert(this.userId, change));
   }
 
-  /** Removes all that the device holds for this user. */
+  /** Removes all that the device holds for this user. From then on this store writes nothing. */
   async eraseAll(): Promise<void> {
-    const { db, userId } = this;
-    await db.attempt(() =>
-      db.transaction('rw', db.tables, async () => {
-        await db.savedCases.filter((record) => record.userId === userId).delete();
-        await db.sessionLogs.where({ userId }).delete();
-        await db.preferences.delete(userId);
-      }),
-    );
+    this.isErased = true;
+    this.recovery.stop();
+    const removeRows = (): Promise<void> =>
+      this.db.atomically(['savedCases', 'sessionLogs', 'preferences'], (tables) =>
+        new UserRows(tables, this.userId).removeAll(),
+      );
+    // Each half goes ahead whatever becomes of the other, and a blocked one finishes when it can.
+    await Promise.all([this.keys.eraseAll(), this.db.attempt(removeRows)]);
   }
 
-  private rewriteCase(id: string, rewrite: (existing: CaseRecord | null) => CaseRecord | null): Promise<void> {
-    const { db } = this;
-    return db.attempt(() =>
-      db.transaction('rw', db.savedCases, async () => {
-        const existing = this.ifOwn(await db.savedCases.get(id));
-        const record = rewrite(existing);
-        // `add` fails on an id that is taken, so another user's case can never be overwritten.
-        if (record) await (existing ? db.savedCases.put(record) : db.savedCases.add(record));
-      }),
-    );
+  private async commit<Result>(
+    names: TableName[],
+    operation: (tables: Tables, rows: UserRows) => Promise<Result>,
+  ): Promise<Result> {
+    if (this.isErased) throw new Error('This account has been deleted.');
+    return this.db.commit(names, (tables) => operation(tables, new UserRows(tables, this.userId)));
   }
 
-  private ifOwn<Row extends { userId: string }>(record: Row | undefined): Row | null {
-    return record?.userId === this.userId ? record : null;
+  private recordOf(id: string, content: CaseContent, createdAt = Date.now()): CaseRecord {
+    const { name, notes, sourceScenarioId, settings } = content;
+    const times = { createdAt, updatedAt: Date.now() };
+    return { id, userId: this.userId, name, notes, sourceScenarioId, ...groupSettings(settings), ...times, deleted: 0 };
+  }
+
+  private async writeCase(
+    id: string,
+    build: (existing: CaseRecord | null, rows: UserRows) => CaseRecord | Promise<CaseRecord>,
+  ): Promise<CaseRecord> {
+    const written = await this.commit(['savedCases'], async ({ savedCases }, rows) => {
+      const existing = await rows.case(id);
+      const record = await build(existing, rows);
+      // `add` fails on an id that is taken, so another user's case can never be overwritten.
+      await (existing ? savedCases.put(record) : savedCases.add(record));
+      return record;
+    });
+    await this.copies.keep(written);
+    return written;
+  }
+
+  private async deleteRows(id: string): Promise<void> {
+    const deleteBy = (remove: (tables: Tables, record: CaseRecord) => Promise<unknown>): Promise<void> =>
+      this.commit(['savedCases', 'sessionLogs'], async (tables, rows) => {
+        const record = await rows.case(id);
+        if (record) await remove(tables, record);
+        await rows.removeLogsOfCase(id);
+      });
+    try {
+      await deleteBy(({ savedCases }, record) => savedCases.put({ ...record, deleted: 1 }));
+    } catch (error) {
+      if (!(error as StorageError).isFull) throw error;
+      // Marking a row takes room, and removing it takes none.
+      await deleteBy(({ savedCases }) => savedCases.delete(id));
+    }
   }
 }

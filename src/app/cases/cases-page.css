@@ -31,3 +31,8 @@ h2 {
   font-size: 1.25rem;
   font-weight: 700;
 }
+
+/* Ionic ignores one that has no height. */
+ion-infinite-scroll {
+  height: 1px;
+}

@@ -31,7 +31,7 @@
                 }
                 <span class="tags">
                   <span class="tag mode">{{ modeLabel(item.settings.mode) }}</span>
-                  <span class="note">{{ dateOf(item) }}</span>
+                  <span class="note">{{ formatDateTime(item.updatedAt) }}</span>
                 </span>
               </button>
             } @else {
@@ -52,7 +52,7 @@
           </li>
         }
       </ul>
-      <app-more-rows [shownCount]="cases.value.length" (needed)="showMore(cases.value.length)" />
+      <ion-infinite-scroll #end threshold="100%" (ionInfinite)="showMore(cases.value.length); end.complete()" />
     }
   </div>
 </ion-content>

@@ -1,13 +1,15 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
+import { IonInfiniteScroll } from '@ionic/angular/ion-infinite-scroll';
 import { add, ellipsisVertical } from 'ionicons/icons';
 import { BehaviorSubject } from 'rxjs';
 import { modeLabel } from '../../sim/settings/field-text';
-import { nameOfCopy, type DamagedCase, type SavedCase } from '../../storage/saved-case';
+import type { DamagedCase, SavedCase } from '../../storage/saved-case';
 import type { UserStore } from '../../storage/user-store';
 import { Dialogs, type Option } from '../services/dialogs';
+import { formatDateTime } from '../widgets/date-text';
 import { Icon } from '../widgets/icon';
-import { FIRST_ROWS, MoreRows } from '../widgets/more-rows';
+import { FIRST_ROWS } from '../widgets/first-rows';
 import { Navigation } from '../services/navigation';
 import { UserData } from '../services/user-data';
 import { SaveDialogOpener } from './save-dialog';
@@ -21,7 +23,7 @@ const ACTIONS: Option<'rename' | 'duplicate' | 'delete'>[] = [
 
 @Component({
   selector: 'app-cases-page',
-  imports: [IonContent, Icon, MoreRows],
+  imports: [IonContent, IonInfiniteScroll, Icon],
   templateUrl: './cases-page.html',
   styleUrl: './cases-page.css',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -31,16 +33,12 @@ export class CasesPage {
   private readonly dialogs = inject(Dialogs);
   private readonly saveDialog = inject(SaveDialogOpener);
   private readonly limit$ = new BehaviorSubject(FIRST_ROWS);
-  private readonly dateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
 
   protected readonly navigation = inject(Navigation);
   protected readonly list = this.data.watch(this.limit$, (store, limit) => store.listCases(limit));
   protected readonly icons = { add, ellipsisVertical };
   protected readonly modeLabel = modeLabel;
-
-  protected dateOf({ updatedAt }: SavedCase): string {
-    return this.dateFormat.format(updatedAt);
-  }
+  protected readonly formatDateTime = formatDateTime;
 
   protected showMore(shownCount: number): void {
     if (shownCount === this.limit$.value) this.limit$.next(2 * shownCount);
@@ -56,21 +54,21 @@ export class CasesPage {
       await this.saveDialog.open({
         title: 'Rename case',
         text: item,
-        save: (text) => store.saveCase({ ...item, ...text }),
+        save: (text) => store.renameCase(item.id, text),
       });
     }
   }
 
   private async duplicate(store: UserStore, item: SavedCase): Promise<void> {
-    const name = nameOfCopy(item.name);
-    await store.saveCase({ ...item, id: crypto.randomUUID(), name }).then(
-      () => this.dialogs.toast('Copy added at the top of the list.'),
+    await store.saveCopy(crypto.randomUUID(), item).then(
+      (name) => this.dialogs.toast(`“${name}” is at the top of the list.`),
       (error: unknown) => this.dialogs.toastFailure('Not duplicated.', error),
     );
   }
 
   private async delete(store: UserStore, { id, name }: SavedCase | DamagedCase): Promise<void> {
-    if (!(await this.dialogs.ask('Delete this case?', `“${name}” cannot be brought back.`, [DELETE]))) return;
+    if (!(await this.dialogs.ask('Delete this case?', `“${name}” and its runs cannot be brought back.`, [DELETE])))
+      return;
     await store.deleteCase(id).catch((error: unknown) => this.dialogs.toastFailure('Not deleted.', error));
   }
 }

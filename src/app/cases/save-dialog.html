@@ -1,14 +1,35 @@
 @let nameError = wasSubmitted() ? problemOf(form.controls.name) : null;
 @let notesError = problemOf(form.controls.notes);
 <div class="bar">
-  <h1>{{ request().title }}</h1>
-  <button type="button" class="pill" (click)="host.dismiss(undefined, 'cancel')">Cancel</button>
-  <button form="save-form" class="pill filled" [attr.aria-disabled]="isSaving()">
-    {{ isSaving() ? 'Saving…' : 'Save' }}
-  </button>
+  <h1>{{ isSaving() ? 'Saving…' : request().title }}</h1>
+  <button type="button" class="pill cancel" (click)="host.dismiss(undefined, 'cancel')">Cancel</button>
+  @if (request().saveAsNew) {
+    <div class="ways">
+      <button
+        type="button"
+        class="pill outlined"
+        [class.filled]="!isNewByDefault"
+        [attr.aria-disabled]="isSaving()"
+        (click)="submit(false)"
+      >
+        Update
+      </button>
+      <button
+        type="button"
+        class="pill outlined"
+        [class.filled]="isNewByDefault"
+        [attr.aria-disabled]="isSaving()"
+        (click)="submit(true)"
+      >
+        Save as new
+      </button>
+    </div>
+  } @else {
+    <button type="button" class="pill filled" [attr.aria-disabled]="isSaving()" (click)="submit(false)">Save</button>
+  }
 </div>
 <ion-content>
-  <form id="save-form" class="column" [formGroup]="form" (ngSubmit)="submit()">
+  <form class="column" [formGroup]="form" (ngSubmit)="submit(isNewByDefault)">
     @if (failure(); as message) {
       <app-inline-error [message]="message" />
     }
@@ -26,6 +47,11 @@
       />
       @if (nameError) {
         <app-inline-error [message]="nameError" />
+      } @else if (request().saveAsNew) {
+        <p class="note">
+          Update replaces “<bdi>{{ request().text.name }}</bdi
+          >”. Save as new keeps it.
+        </p>
       }
     </div>
     <div class="field">

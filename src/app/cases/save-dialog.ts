@@ -3,11 +3,19 @@ import { FormControl, FormGroup, ReactiveFormsModule } from '@angular/forms';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonModalToken } from '@ionic/angular/ion-modal-token';
 import { ModalController } from '@ionic/angular/modal-controller';
-import { lengthOf, MAX_NOTES_LENGTH, nameProblem, notesProblem, type CaseText } from '../../storage/saved-case';
+import {
+  checkedText,
+  lengthOf,
+  MAX_NOTES_LENGTH,
+  nameProblem,
+  notesProblem,
+  type CaseText,
+} from '../../storage/case-text';
 import { Dialogs, FORCED } from '../services/dialogs';
 import { InlineError } from '../widgets/inline-error';
 import { problemOf, ruleValidator } from '../widgets/rule-validator';
 
+/** The role with which the dialog closes once the case is stored. */
 const SAVED = 'saved';
 
 export interface SaveRequest {
@@ -15,6 +23,8 @@ export interface SaveRequest {
   readonly text: CaseText;
   /** Rejects with an error that can be shown. */
   readonly save: (text: CaseText) => Promise<void>;
+  /** Where `save` would replace a case, the way to keep that case and add another. */
+  readonly saveAsNew?: (text: CaseText) => Promise<void>;
 }
 
 /** Asks for a name and notes, and stays open with them until they are stored. */
@@ -22,18 +32,7 @@ export interface SaveRequest {
   selector: 'app-save-dialog',
   imports: [InlineError, IonContent, ReactiveFormsModule],
   templateUrl: './save-dialog.html',
-  styles: `
-    form {
-      display: grid;
-      gap: 18px;
-    }
-    .count {
-      text-align: end;
-    }
-    .bar .pill:not(.filled) {
-      padding: 0 12px;
-    }
-  `,
+  styleUrl: './save-dialog.css',
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class SaveDialog implements OnInit {
@@ -58,23 +57,30 @@ export class SaveDialog implements OnInit {
     this.host.canDismiss = (_, role): Promise<boolean> => this.mayClose(role);
   }
 
-  protected async submit(): Promise<void> {
+  /** A new name most likely means a new case, so then Enter must not replace the old one. */
+  protected get isNewByDefault(): boolean {
+    const { saveAsNew, text } = this.request();
+    return saveAsNew !== undefined && this.form.controls.name.value.trim() !== text.name;
+  }
+
+  protected async submit(isAsNew: boolean): Promise<void> {
     this.wasSubmitted.set(true);
     if (this.form.invalid || this.isSaving()) return;
     this.isSaving.set(true);
     this.failure.set(null);
+    const { save, saveAsNew } = this.request();
     try {
-      const { name, notes } = this.form.getRawValue();
-      await this.request().save({ name: name.trim(), notes: notes.trim() });
-      await this.host.dismiss(SAVED, FORCED);
+      await (isAsNew && saveAsNew ? saveAsNew : save)(checkedText(this.form.getRawValue()));
     } catch (error) {
       this.failure.set(`Not saved. ${(error as Error).message}`);
       this.isSaving.set(false);
+      return;
     }
+    await this.host.dismiss(undefined, SAVED);
   }
 
   private async mayClose(role?: string): Promise<boolean> {
-    if (role === FORCED) return true;
+    if (role === SAVED || role === FORCED) return true;
     if (this.isSaving()) return false;
     const { name, notes } = this.request().text;
     if (this.form.value.name === name && this.form.value.notes === notes) return true;
@@ -90,7 +96,13 @@ export class SaveDialogOpener {
 
   /** Resolves to whether the case was saved. */
   async open(request: SaveRequest): Promise<boolean> {
-    return (await this.dialogs.show(() => this.create(request))) === SAVED;
+    let outcome: { role?: string } | undefined;
+    await this.dialogs.show(async () => {
+      const modal = await this.create(request);
+      modal.addEventListener('ionModalDidDismiss', ({ detail }) => (outcome = detail));
+      return modal;
+    });
+    return outcome?.role === SAVED;
   }
 
   private async create(request: SaveRequest): Promise<HTMLIonModalElement> {

@@ -1,9 +1,10 @@
-import { computed, inject, Injectable, linkedSignal, type Signal } from '@angular/core';
+import { computed, effect, inject, Injectable, linkedSignal, signal, type Signal } from '@angular/core';
 import { rxResource } from '@angular/core/rxjs-interop';
 import { liveQuery } from 'dexie';
-import { catchError, concat, from, map, of, switchMap, timeout, timer, type Observable } from 'rxjs';
+import { catchError, concat, defer, map, of, switchMap, timeout, timer, type Observable } from 'rxjs';
 import { BLOCKED_AFTER_MS, Database } from '../../storage/database';
 import { DEFAULT_PREFERENCES, type Preferences } from '../../storage/records';
+import { purgeDeletedCases } from '../../storage/user-rows';
 import { UserStore } from '../../storage/user-store';
 import { Account } from './account';
 
@@ -39,7 +40,18 @@ export class UserData {
 
   constructor() {
     // If this fails, the next start tries again.
-    this.db.purgeDeletedCases().catch(console.warn);
+    purgeDeletedCases(this.db).catch(console.warn);
+
+    // The database can come back empty whenever it is opened, also after a connection is lost in mid-use.
+    const openings = signal(0);
+    const countOpening = (): void => {
+      openings.update((count) => count + 1);
+    };
+    this.db.on('ready', countOpening, true);
+    effect(() => {
+      openings();
+      void this.store()?.recovery.run();
+    });
   }
 
   /** Shows the change at once. If it cannot be stored, it is taken back and the promise rejects. */
@@ -62,7 +74,8 @@ export class UserData {
     query: (store: UserStore, argument: Argument) => Promise<Value>,
   ): Signal<Live<Value>> {
     const follow = (store: UserStore, argument: Argument): Observable<Live<Value>> =>
-      from(liveQuery(() => query(store, argument))).pipe(
+      defer(() => store.recovery.restored).pipe(
+        switchMap(() => liveQuery(() => query(store, argument))),
         timeout({ first: BLOCKED_AFTER_MS }),
         map((value) => ({ value })),
         catchError((_, again) => {

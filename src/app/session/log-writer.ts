@@ -1,5 +1,6 @@
 import { signal } from '@angular/core';
-import type { SessionLog, UserStore } from '../../storage/user-store';
+import type { SessionLog } from '../../storage/session-log';
+import type { UserStore } from '../../storage/user-store';
 
 /** Keeps a session's stored log up to date, with at most one write under way. */
 export class LogWriter {

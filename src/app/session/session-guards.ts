@@ -1,26 +1,44 @@
 import { inject } from '@angular/core';
 import { Router, type CanActivateFn, type CanDeactivateFn } from '@angular/router';
-import { NEW_CASE } from '../../sim/settings/fields';
 import { findScenario } from '../../sim/scenarios/scenarios';
-import type { CaseDraft } from '../../storage/saved-case';
+import { NEW_CASE } from '../../sim/settings/fields';
+import type { Origin } from '../../storage/origin';
+import type { CaseContent } from '../../storage/saved-case';
 import type { UserStore } from '../../storage/user-store';
-import { listUrlOf, type SessionSource } from '../paths';
+import { isInSimulatorOn, listUrlOf, simulatorUrl, type SessionSource } from '../paths';
 import { Dialogs } from '../services/dialogs';
 import { UserData } from '../services/user-data';
 import { CurrentSession } from './current-session';
 import { Session } from './session';
 
+/** Goes to the Simulator that was closed with unsaved changes, if there is one, and reopens it. */
+export const resumeDraft: CanActivateFn = async (_, { url }) => {
+  const [current, dialogs, router] = [inject(CurrentSession), inject(Dialogs), inject(Router)];
+  const { store: currentStore } = inject(UserData);
+  const store = currentStore();
+  // Storage that cannot be read must not lock anybody out.
+  const draft = await store?.getDraft().catch(() => null);
+  if (!store || !draft || store !== currentStore()) return true;
+  if (!isInSimulatorOn(url, draft.origin)) return router.parseUrl(simulatorUrl(draft.origin.source, draft.origin.id));
+  current.session.set(new Session(store, draft));
+  void dialogs.toast('Your unsaved changes are back.');
+  return true;
+};
+
 export function openSession(source: SessionSource): CanActivateFn {
-  return async (route) => {
+  return async (route, { url }) => {
     const [current, dialogs, router] = [inject(CurrentSession), inject(Dialogs), inject(Router)];
     const { store: currentStore } = inject(UserData);
     const store = currentStore();
     if (!store) return false;
-    const id = route.paramMap.get('id') ?? '';
+    const resumed = current.session();
+    if (resumed && isInSimulatorOn(url, resumed.origin)) return true;
+    const origin = { source, id: route.paramMap.get('id') ?? '' };
     try {
-      const draft = await loadDraft(store, source, id);
+      const baseline = await loadContent(store, origin);
       if (store !== currentStore()) return false;
-      current.session.set(new Session(store, draft, id ? `${source}:${id}` : source));
+      const caseId = source === 'case' ? origin.id : null;
+      current.session.set(new Session(store, { origin, caseId, baseline, settings: baseline.settings, logIds: [] }));
       return true;
     } catch (error) {
       void dialogs.toastFailure('Not opened.', error);
@@ -31,13 +49,12 @@ export function openSession(source: SessionSource): CanActivateFn {
 
 export const leaveSession: CanDeactivateFn<unknown> = () => inject(CurrentSession).confirmLeaving();
 
-async function loadDraft(store: UserStore, source: SessionSource, id: string): Promise<CaseDraft> {
-  const blank = { id: crypto.randomUUID(), name: '', notes: '', sourceScenarioId: null, settings: NEW_CASE };
-  if (source === 'new') return blank;
+async function loadContent(store: UserStore, { source, id }: Origin): Promise<CaseContent> {
+  if (source === 'new') return { name: '', notes: '', sourceScenarioId: null, settings: NEW_CASE };
   if (source === 'scenario') {
     const scenario = findScenario(id);
     if (!scenario) throw new Error('There is no such scenario.');
-    return { ...blank, name: scenario.title, sourceScenarioId: id, settings: scenario.settings };
+    return { name: scenario.title, notes: '', sourceScenarioId: id, settings: scenario.settings };
   }
   const saved = await store.getCase(id);
   if (!saved) throw new Error('That case is not among your saved cases.');

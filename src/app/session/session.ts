@@ -2,8 +2,12 @@ import { computed, signal, type Signal, type WritableSignal } from '@angular/cor
 import { findScenario, type Scenario } from '../../sim/scenarios/scenarios';
 import type { SessionEvent } from '../../sim/session-event';
 import { isSameSettings } from '../../sim/settings/fields';
-import type { CaseDraft, CaseText } from '../../storage/saved-case';
-import type { SessionLog, UserStore } from '../../storage/user-store';
+import type { CaseText } from '../../storage/case-text';
+import type { Draft } from '../../storage/draft';
+import { refOf, refOfCase, type Origin } from '../../storage/origin';
+import type { CaseContent } from '../../storage/saved-case';
+import type { SessionLog } from '../../storage/session-log';
+import type { UserStore } from '../../storage/user-store';
 import { LiveSimulation } from './live-simulation';
 import { LogWriter } from './log-writer';
 
@@ -13,6 +17,7 @@ const LOG_EVERY_S = 5;
 /** One sitting at the Simulator: a live simulation, its log, and the case that it would be saved as. */
 export class Session {
   readonly logId = crypto.randomUUID();
+  readonly origin: Origin;
   readonly live: LiveSimulation;
   /** The scenario that the case came from, whatever has been changed since. */
   readonly scenario: Scenario | undefined;
@@ -23,25 +28,38 @@ export class Session {
   private readonly writer: LogWriter;
   private readonly events: SessionEvent[] = [];
   private readonly startedAt = Date.now();
+  private readonly savedAs = new Set<string>();
   private loggedS = 0;
+  /** Runs that were cut short before their changes could be saved. */
+  private interruptedLogIds: readonly string[];
   /** The case as it was opened or last saved. */
-  private readonly baseline: WritableSignal<CaseDraft>;
+  private readonly saved: WritableSignal<Pick<Draft, 'caseId' | 'baseline'>>;
 
-  readonly text: Signal<CaseText> = computed(() => this.baseline());
+  readonly text: Signal<CaseText> = computed(() => this.saved().baseline);
   readonly title = computed(() => this.text().name || 'New case');
-  readonly hasUnsavedChanges = computed(() => !isSameSettings(this.live.settings(), this.baseline().settings));
+  /** Whether there is a saved case to update. */
+  readonly hasCase = computed(() => this.saved().caseId !== null);
+  readonly hasUnsavedChanges = computed(() => !isSameSettings(this.live.settings(), this.saved().baseline.settings));
+  /** What it would take to reopen this Simulator; null while nothing is unsaved. */
+  readonly draft = computed((): Draft | null => {
+    if (!this.hasUnsavedChanges()) return null;
+    const logIds = [...this.interruptedLogIds, this.logId];
+    return { ...this.saved(), origin: this.origin, settings: this.live.settings(), logIds };
+  });
 
+  /** A session that starts with unsaved settings is a reopened one, and waits paused. */
   constructor(
     readonly store: UserStore,
-    draft: CaseDraft,
-    private readonly caseRef: string,
+    { origin, caseId, baseline, settings, logIds }: Draft,
   ) {
-    this.baseline = signal(draft);
-    this.scenario = findScenario(draft.sourceScenarioId);
-    this.opensOnBrief = draft.settings === this.scenario?.settings;
+    this.origin = origin;
+    this.saved = signal({ caseId, baseline });
+    this.interruptedLogIds = logIds;
+    if (caseId !== null) this.noteSavedAs(caseId);
+    this.scenario = findScenario(baseline.sourceScenarioId);
     this.writer = new LogWriter(store, () => this.log);
     this.logFailure = this.writer.failure;
-    this.live = new LiveSimulation(draft.settings, {
+    this.live = new LiveSimulation(settings, {
       eventLogged: (event): void => {
         this.events.push(event);
         this.writeLog();
@@ -53,18 +71,54 @@ export class Session {
         if (this.live.timeS > this.loggedS) this.writeLog();
       },
     });
+    this.opensOnBrief = origin.source === 'scenario' && !this.hasUnsavedChanges();
+    if (this.hasUnsavedChanges()) this.live.setRunState('paused');
   }
 
   get log(): SessionLog {
-    const { logId: id, caseRef, startedAt } = this;
-    return { id, caseRef, startedAt, durationS: Math.floor(this.live.timeS), events: [...this.events] };
+    return {
+      id: this.logId,
+      caseRef: refOf(this.origin),
+      savedAs: [...this.savedAs],
+      startedAt: this.startedAt,
+      durationS: Math.floor(this.live.timeS),
+      events: [...this.events],
+    };
   }
 
-  /** The draft's id is fixed from the start: the first save makes the case, and later ones update it. */
-  async save(text: CaseText): Promise<void> {
-    const draft = { ...this.baseline(), ...text, settings: this.live.settings() };
-    await this.store.saveCase(draft);
-    this.baseline.set(draft);
+  /** Updates the saved case, or makes one if there is none yet. */
+  save(text: CaseText): Promise<void> {
+    return this.saveWithId(this.saved().caseId ?? crypto.randomUUID(), text);
+  }
+
+  /** Leaves the saved case as it is. If the name is still that case's, the new one is named as a copy. */
+  async saveAsNew(text: CaseText): Promise<void> {
+    const caseId = crypto.randomUUID();
+    if (text.name !== this.text().name) return this.saveWithId(caseId, text);
+    const content = this.contentWith(text);
+    this.markSaved(caseId, { ...content, name: await this.store.saveCopy(caseId, content) });
+  }
+
+  private async saveWithId(caseId: string, text: CaseText): Promise<void> {
+    const content = this.contentWith(text);
+    await this.store.saveCase(caseId, content);
+    this.markSaved(caseId, content);
+  }
+
+  private contentWith(text: CaseText): CaseContent {
+    return { ...this.saved().baseline, ...text, settings: this.live.settings() };
+  }
+
+  private markSaved(caseId: string, baseline: CaseContent): void {
+    this.store.linkLogs(this.interruptedLogIds, caseId).catch(console.warn);
+    this.interruptedLogIds = [];
+    this.saved.set({ caseId, baseline });
+    this.noteSavedAs(caseId);
+    this.writeLog();
+  }
+
+  private noteSavedAs(caseId: string): void {
+    if (refOfCase(caseId) !== refOf(this.origin)) this.savedAs.add(refOfCase(caseId));
   }
 
   private writeLog(): void {

@@ -30,7 +30,7 @@ li {
   margin-bottom: 12px;
 }
 
-.rows > li {
+ol > li {
   align-items: baseline;
   padding: 10px 0;
 }
@@ -41,6 +41,8 @@ li {
 
 .event {
   display: grid;
+  min-width: 0;
+  overflow-wrap: break-word;
   gap: 2px;
   justify-items: start;
 }
@@ -67,4 +69,21 @@ b {
 
 .advisory {
   background: var(--alarm-advisory);
+}
+
+.run {
+  grid-template-columns: 1fr auto;
+  align-items: center;
+  column-gap: 8px;
+
+  app-icon {
+    grid-area: 1 / 2 / 3;
+    color: var(--muted);
+    font-size: 20px;
+  }
+}
+
+/* Ionic ignores one that has no height. */
+ion-infinite-scroll {
+  height: 1px;
 }

@@ -1,6 +1,6 @@
 <header class="bar">
   <button type="button" class="icon-button" aria-label="Back" (click)="navigation.back()">
-    <app-icon [icon]="backIcon" />
+    <app-icon [icon]="icons.chevronBack" />
   </button>
   <h1>Session summary</h1>
 </header>
@@ -11,8 +11,9 @@
       <p class="error" role="alert">The summary could not be read. {{ error.message }}</p>
     } @else if (log.value() === null) {
       <p class="note">You have no summary at this address. Go back to start a session.</p>
-    } @else if (log.hasValue()) {
-      <h2 dir="auto">{{ session()?.title() }}</h2>
+    } @else if (log.value(); as shown) {
+      <h2 dir="auto">{{ session?.title() }}</h2>
+      <p class="note">{{ isCurrentRun ? 'This run' : 'Earlier run' }} · {{ formatDateTime(shown.startedAt) }}</p>
       <dl>
         @for (total of totals(); track total.label) {
           <div>
@@ -21,7 +22,7 @@
           </div>
         }
       </dl>
-      @if (session()?.logFailure(); as failure) {
+      @if (isCurrentRun && session?.logFailure(); as failure) {
         <p class="error" role="alert">This log is not stored yet. {{ failure }}</p>
       }
       <ol class="rows">
@@ -31,13 +32,32 @@
             <span class="event">
               <b>{{ row.title }}</b>
               <span class="detail" [class]="row.priority">{{ row.detail }}</span>
+              @if (row.sideEffect) {
+                <span class="note">{{ row.sideEffect }}</span>
+              }
             </span>
           </li>
         } @empty {
-          <li class="note">No changes, holds or alarms yet. Go back and try a control.</li>
+          <li class="note">No changes, holds or alarms{{ isCurrentRun ? ' yet. Go back and try a control' : '' }}.</li>
         }
       </ol>
-      <app-more-rows [shownCount]="rows().length" (needed)="showMore()" />
+      @if (earlierRuns.error(); as error) {
+        <p class="error" role="alert">Earlier runs could not be read. {{ error.message }}</p>
+      } @else if (runRows().length > 0) {
+        <h2 class="section-title">Earlier runs</h2>
+        <ul class="rows">
+          @for (run of runRows(); track run.id) {
+            <li>
+              <button type="button" class="row run" (click)="navigation.openSummary(run.id)">
+                <b>{{ run.date }}</b>
+                <span class="note">{{ run.outline }}</span>
+                <app-icon [icon]="icons.chevronForward" />
+              </button>
+            </li>
+          }
+        </ul>
+      }
+      <ion-infinite-scroll #end threshold="100%" (ionInfinite)="showMore(); end.complete()" />
     }
   </div>
 </ion-content>

@@ -1,17 +1,21 @@
 import { ChangeDetectionStrategy, Component, computed, inject, resource, signal } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
-import { chevronBack } from 'ionicons/icons';
-import { CurrentSession } from '../session/current-session';
-import { Icon } from '../widgets/icon';
-import { FIRST_ROWS, MoreRows } from '../widgets/more-rows';
+import { IonInfiniteScroll } from '@ionic/angular/ion-infinite-scroll';
+import { chevronBack, chevronForward } from 'ionicons/icons';
+import type { SessionLog } from '../../storage/session-log';
 import { Navigation } from '../services/navigation';
 import { UserData } from '../services/user-data';
-import { countEvents, formatClock, rowOf } from './summary-rows';
+import { CurrentSession } from '../session/current-session';
+import { formatDateTime } from '../widgets/date-text';
+import { FIRST_ROWS } from '../widgets/first-rows';
+import { Icon } from '../widgets/icon';
+import { countEntries, entriesOf } from './log-entries';
+import { describeRun, formatClock, rowOf } from './summary-rows';
 
 @Component({
   selector: 'app-summary-page',
-  imports: [IonContent, Icon, MoreRows],
+  imports: [IonContent, IonInfiniteScroll, Icon],
   templateUrl: './summary-page.html',
   styleUrl: './summary-page.css',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -19,34 +23,54 @@ import { countEvents, formatClock, rowOf } from './summary-rows';
 export class SummaryPage {
   private readonly logId = inject(ActivatedRoute).snapshot.paramMap.get('logId') ?? '';
   private readonly volumeUnit = inject(UserData).volumeUnit;
+  /** Counts the log's rows and then the earlier runs, since they are one long list. */
+  private readonly limit = signal(FIRST_ROWS);
 
   protected readonly navigation = inject(Navigation);
-  protected readonly session = inject(CurrentSession).session;
-  protected readonly backIcon = chevronBack;
-  protected readonly limit = signal(FIRST_ROWS);
+  protected readonly session = inject(CurrentSession).session();
+  protected readonly isCurrentRun = this.session?.logId === this.logId;
+  protected readonly icons = { chevronBack, chevronForward };
+  protected readonly formatDateTime = formatDateTime;
 
-  /** The running session's own log, or after a reload the stored one. */
   protected readonly log = resource({
-    params: this.session,
-    loader: async ({ params: session }) =>
-      (session?.logId === this.logId ? session.log : await session?.store.getLog(this.logId)) ?? null,
+    loader: async () => (this.isCurrentRun ? this.session?.log : await this.session?.store.getLog(this.logId)) ?? null,
   });
 
-  protected readonly totals = computed(() => {
-    const { durationS, events } = this.log.value() ?? { durationS: 0, events: [] };
-    return [
-      { label: 'Time run', value: formatClock(durationS) },
-      { label: 'Changes', value: countEvents(events, 'setting') },
-      { label: 'Holds', value: countEvents(events, 'hold') },
-      { label: 'Alarms', value: countEvents(events, 'alarm') },
-    ];
+  protected readonly earlierRuns = resource({
+    params: () => (this.log.hasValue() ? (this.log.value() ?? undefined) : undefined),
+    loader: ({ params: shown }) => this.listRunsBefore(shown),
   });
+
+  private readonly entries = computed(() => entriesOf(this.log.value()?.events ?? []));
+
+  protected readonly totals = computed(() => [
+    { label: 'Time run', value: formatClock(this.log.value()?.durationS ?? 0) },
+    { label: 'Changes', value: countEntries(this.entries(), 'setting') },
+    { label: 'Holds', value: countEntries(this.entries(), 'hold') },
+    { label: 'Alarms', value: countEntries(this.entries(), 'alarm') },
+  ]);
 
   protected readonly rows = computed(() =>
-    (this.log.value()?.events ?? []).slice(0, this.limit()).map((event) => rowOf(event, this.volumeUnit())),
+    this.entries()
+      .slice(0, this.limit())
+      .map((entry) => rowOf(entry, this.volumeUnit())),
+  );
+
+  protected readonly runRows = computed(() =>
+    (this.earlierRuns.hasValue() ? this.earlierRuns.value() : [])
+      .slice(0, this.limit() - this.rows().length)
+      .map((run) => ({ id: run.id, date: formatDateTime(run.startedAt), outline: describeRun(run) })),
   );
 
   protected showMore(): void {
-    this.limit.set(Math.max(this.limit(), 2 * this.rows().length));
+    this.limit.update((limit) => Math.max(limit, 2 * (this.rows().length + this.runRows().length)));
+  }
+
+  private async listRunsBefore(shown: SessionLog): Promise<SessionLog[]> {
+    if (!this.session) return [];
+    const { caseRef, savedAs } = this.session.log;
+    const runs = await this.session.store.listLogs([caseRef, ...savedAs]);
+    // A run that seems later than the current one was made before the clock was set back.
+    return runs.filter(({ id, startedAt }) => (this.isCurrentRun ? id !== shown.id : startedAt < shown.startedAt));
   }
 }

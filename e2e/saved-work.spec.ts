@@ -1,0 +1,220 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from './support/fixtures';
+import { userIdOf } from './support/mock-supabase';
+import { storeSession } from './support/release';
+
+const volumesByName = async (app) =>
+  Object.fromEntries((await app.cases.table('savedCases')).map(({ name, vent }) => [name, vent.tidalVolumeMl]));
+
+test.describe('saving over a case', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.startSignedIn();
+    await app.openRow('ARDS');
+    await app.set('Ventilator', { 'Tidal volume': 420 });
+    await app.cases.saveAs('ARDS 6');
+    await app.set('Ventilator', { 'Tidal volume': 280 });
+    await app.button('Save').click();
+    await expect(app.cases.defaultButton()).toHaveText('Update');
+  });
+
+  test('a changed name makes a new case the default, and later saves go to that', async ({ app }) => {
+    await app.field('Name').fill('ARDS 4');
+    await expect(app.cases.defaultButton()).toHaveText('Save as new');
+    await app.field('Name').press('Enter');
+    await expect(app.heading('ARDS 4')).toBeVisible();
+    await expect(app.cases.dialog()).toHaveCount(0);
+    expect(await volumesByName(app)).toEqual({ 'ARDS 6': 420, 'ARDS 4': 280 });
+
+    await app.set('Ventilator', { 'Tidal volume': 300 });
+    await app.button('Save').click();
+    await app.type('Name', ' ARDS 4 ');
+    await expect(app.cases.dialog()).toHaveCount(0);
+    expect(await volumesByName(app)).toEqual({ 'ARDS 6': 420, 'ARDS 4': 300 });
+  });
+
+  test('Update replaces it, under a new name too', async ({ app }) => {
+    await app.cases.submitDialog('ARDS 4', '', 'Update');
+    expect(await volumesByName(app)).toEqual({ 'ARDS 4': 280 });
+  });
+
+  test('Save as new under the same name makes a copy that can be told apart', async ({ app }) => {
+    await app.cases.submitDialog('ARDS 6', '', 'Save as new');
+    await expect(app.heading('ARDS 6 (copy)')).toBeVisible();
+    expect(await volumesByName(app)).toEqual({ 'ARDS 6': 420, 'ARDS 6 (copy)': 280 });
+  });
+});
+
+test.describe('what is reported as failed does not happen', () => {
+  async function saveNewCase(app) {
+    await app.openNewCase();
+    await app.button('Save').click();
+    await app.type('Name', 'Late');
+  }
+  const WRITES = {
+    Save: [saveNewCase, 'Not saved'],
+    Rename: [async (app) => (await app.cases.caseAction('Kept', 'Rename'), app.type('Name', 'Late')), 'Not saved'],
+    Duplicate: [(app) => app.cases.caseAction('Kept', 'Duplicate'), 'Not duplicated'],
+    Delete: [(app) => app.cases.deleteCase('Kept'), 'Not deleted'],
+    'a preference': [async (app) => (await app.tab('Settings'), app.button('Female').click()), 'Not changed'],
+  };
+  for (const [name, [write, report]] of Object.entries(WRITES)) {
+    test(`${name}, with storage blocked`, async ({ app }) => {
+      const { cases } = app;
+      const stored = async () => [
+        await cases.table('savedCases'),
+        await cases.table('preferences'),
+        await cases.keptValues(),
+      ];
+      await app.startSignedIn();
+      await cases.saveNewCase('Kept');
+      const before = await stored();
+      const release = await cases.blockDatabase();
+      await write(app);
+      await expect(app.text(`${report}. This device's storage is blocked`)).toBeVisible();
+      await release();
+      expect(await stored()).toEqual(before);
+    });
+  }
+});
+
+test.describe('copies', () => {
+  test('bring back the cases of an emptied database, but no deleted one, whoever starts first', async ({ app }) => {
+    await app.startSignedIn();
+    for (const name of ['Deleted', 'Old name', 'Newest']) await app.cases.saveNewCase(name, 'Notes');
+    await app.cases.deleteCase('Deleted');
+    await app.cases.caseAction('Old name', 'Rename');
+    await app.cases.submitDialog('Renamed');
+    const before = (await app.cases.table('savedCases')).filter(({ deleted }) => !deleted);
+
+    await app.cases.evictDatabase();
+    await app.startSignedIn('b@example.com');
+    await app.cases.saveNewCase('Theirs');
+    await expect(app.cases.caseNames()).toHaveText(['Theirs']);
+    await app.account.signOut();
+    await app.account.signIn('a@example.com');
+    await app.tab('My cases');
+    await expect(app.cases.caseNames()).toHaveText(['Newest', 'Renamed']);
+    expect(await app.cases.table('savedCases')).toEqual(expect.arrayContaining(before));
+  });
+
+  test('bring them back when the database goes while the app is open', async ({ app, page }) => {
+    await app.startSignedIn();
+    await app.cases.saveNewCase('Before');
+    await page.evaluate(
+      () => new Promise((resolve) => (indexedDB.deleteDatabase('ventilator-simulation').onsuccess = resolve)),
+    );
+    await app.cases.saveNewCase('After');
+    await expect(app.cases.caseNames()).toHaveText(['After', 'Before']);
+  });
+
+  test('are made offline, and one that fails does not fail its save', async ({ app, page, context }) => {
+    await app.startSignedIn();
+    await context.setOffline(true);
+    await app.cases.saveNewCase('Offline');
+    await page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new DOMException('Full', 'QuotaExceededError');
+      };
+    });
+    await app.cases.saveNewCase('Uncopied');
+    expect(Object.values(await app.cases.keptValues())).toMatchObject([{ name: 'Offline' }]);
+    await context.setOffline(false);
+    await page.reload();
+    await expect.poll(async () => Object.keys(await app.cases.keptValues())).toHaveLength(2);
+  });
+});
+
+test('Delete works with storage full', async ({ app, page }) => {
+  await app.startSignedIn();
+  await app.cases.saveNewCase('Doomed');
+  await page.evaluate(() => {
+    for (const method of ['add', 'put']) {
+      IDBObjectStore.prototype[method] = () => {
+        throw new DOMException('Full', 'QuotaExceededError');
+      };
+    }
+  });
+  await app.cases.caseAction('Doomed', 'Duplicate');
+  await expect(app.text('storage is full')).toBeVisible();
+  await app.cases.deleteCase('Doomed');
+  await expect(app.text('No saved cases yet')).toBeVisible();
+  expect([await app.cases.table('savedCases'), await app.cases.keptValues()]).toEqual([[], {}]);
+});
+
+test('damaged preferences fall back to their defaults, one by one', async ({ app, page }) => {
+  await app.startSignedIn();
+  await app.cases.saveNewCase('Any');
+  const damaged = { userId: userIdOf('a@example.com'), sweepS: 0, heightCm: null, sex: 'female', volumeUnit: 7 };
+  await app.cases.table('preferences', [damaged]);
+  await page.reload();
+  await app.tab('Settings');
+  for (const name of ['Female', '12 s', 'mL']) await expect(app.button(name)).toHaveAttribute('aria-pressed', 'true');
+  // 45.5 + 0.91 × (170 − 152.4)
+  await expect(app.text('61.5')).toBeVisible();
+});
+
+test.describe('names', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.startSignedIn();
+    await app.cases.saveNewCase('ARDS');
+  });
+
+  test('a renamed case stays in sight', async ({ app, page }) => {
+    const [seed] = await app.cases.table('savedCases');
+    const older = Array.from({ length: 19 }, (_, n) => ({ ...seed, id: `id${n}`, name: `Old ${n}`, updatedAt: n }));
+    await app.cases.table('savedCases', older);
+    await page.reload();
+    await app.cases.caseAction('Old 0', 'Rename');
+    await app.cases.submitDialog('Renamed');
+    await expect(app.cases.caseNames().filter({ hasText: 'Renamed' })).toBeInViewport();
+  });
+
+  test('each copy gets its own', async ({ app }) => {
+    for (const [index, name] of ['ARDS', 'ARDS', 'ARDS (copy)'].entries()) {
+      await app.cases.caseAction(name, 'Duplicate');
+      await expect(app.cases.caseNames()).toHaveCount(index + 2);
+    }
+    await expect(app.cases.caseNames()).toHaveText(['ARDS (copy 3)', 'ARDS (copy 2)', 'ARDS (copy)', 'ARDS']);
+  });
+
+  test('one of invisible characters is refused', async ({ app }) => {
+    await app.cases.caseAction('ARDS', 'Rename');
+    await app.type('Name', '\u200b\u3164');
+    await expect(app.text('only invisible characters')).toBeVisible();
+    expect(await app.cases.table('savedCases')).toMatchObject([{ name: 'ARDS' }]);
+  });
+});
+
+test("version 1's case, log and preferences open whole, and the case gets its copy", async ({ app, page }) => {
+  const sample = readFileSync('src/storage/testing/version-1.json', 'utf8');
+  await storeSession(page, app.release, 'a@example.com');
+  await page.evaluate(
+    async (tables) => {
+      // Dexie's version 1 is IndexedDB's 10.
+      const opening = indexedDB.open('ventilator-simulation', 10);
+      opening.onupgradeneeded = () => {
+        const create = (name, keyPath) => opening.result.createObjectStore(name, { keyPath });
+        const cases = create('savedCases', 'id');
+        cases.createIndex('[userId+updatedAt]', ['userId', 'updatedAt']);
+        cases.createIndex('deleted', 'deleted');
+        create('sessionLogs', 'id').createIndex('userId', 'userId');
+        create('preferences', 'userId');
+        for (const [name, [row]] of Object.entries(tables)) opening.transaction.objectStore(name).add(row);
+      };
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      opening.result.close();
+    },
+    JSON.parse(sample.replaceAll('"userId": "a"', `"userId": "${userIdOf('a@example.com')}"`)),
+  );
+  await app.goto('home/cases');
+  await app.openRow('Severe bronchospasm');
+  await app.expectSet('Tidal volume', '0.435');
+  await app.openSummary();
+  await app.cases.earlierRuns().click();
+  await expect(app.cases.summaryRows()).toHaveText([/0\.550 L → 0\.435 L/, /Pplat 17\.[67]/, /High pressure/]);
+  await expect(app.cases.total('Time run')).toHaveText('1:15');
+
+  await app.cases.evictDatabase();
+  await app.goto('home/cases');
+  await expect(app.cases.caseNames()).toHaveText(['Severe bronchospasm']);
+});

@@ -1,0 +1,40 @@
+/* The buttons stay in the bar, where no keyboard can cover them. */
+.bar {
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  padding-top: calc(8px + var(--ion-safe-area-top, 0px));
+  padding-bottom: 8px;
+
+  h1 {
+    flex: 999 1 auto;
+  }
+}
+
+.cancel {
+  padding: 0 12px;
+}
+
+.ways {
+  display: flex;
+  flex: 1 1 16rem;
+  flex-wrap: wrap;
+  gap: 8px;
+
+  .pill {
+    flex: auto;
+    padding: 0 12px;
+  }
+}
+
+form {
+  display: grid;
+  gap: 18px;
+}
+
+.note {
+  overflow-wrap: anywhere;
+}
+
+.count {
+  text-align: end;
+}
