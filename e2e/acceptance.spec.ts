@@ -35,11 +35,12 @@ test.describe('from New case', () => {
     await page.clock.install();
     await app.startSignedIn();
     await app.openNewCase();
+    await app.freeze();
   });
 
   test('check 4: an inspiratory hold reads Pplat 15, with Vte 500 and 7.5 L/min', async ({ app }) => {
     await app.run(10);
-    await app.button(/Inspiratory hold/).click();
+    await app.tap(/Inspiratory hold/);
     await app.run(5);
     await expect(app.readingCell('Pplat')).toHaveText('15.0');
     await expect(app.readingCell('Vte')).toHaveText('500');
@@ -51,16 +52,16 @@ test.describe('from New case', () => {
     await app.set('Patient', { Resistance: 30, Compliance: 60 });
     await app.set('Ventilator', { 'Set rate': 30 });
     await app.run(25);
-    await app.button(/Expiratory hold/).click();
+    await app.tap(/Expiratory hold/);
     await app.run(3);
-    await app.expectReading('Auto-PEEP', 1.8, 0.3);
-    await app.expectReading('Vte', 190, 12);
-    await expect(app.button(/Expiratory hold/)).toContainText(/Total PEEP 6\.[5-9]/);
+    await expect(app.readingCell('Auto-PEEP')).toHaveText('1.8');
+    await expect(app.readingCell('Vte')).toHaveText(/^19\d$/);
+    await expect(app.button(/Expiratory hold/)).toContainText('Total PEEP 6.8');
     await expect(app.banner()).toContainText(/High pressure.*Low Vte/);
 
-    await app.type('High pressure limit', 60);
+    await app.set('Ventilator', { 'High pressure limit': 60 });
     await app.run(25);
-    await app.button(/Expiratory hold/).click();
+    await app.tap(/Expiratory hold/);
     await app.run(3);
     await expect(app.readingCell('Auto-PEEP')).toHaveText('6.4');
     await expect(app.readingCell('PEEP total')).toHaveText('11.4');
@@ -72,14 +73,14 @@ test.describe('from New case', () => {
     await app.set('Patient', { Compliance: 30 });
     await app.run(13);
     await expect(app.readingCell('Vte')).toHaveText('434');
-    await app.type('Compliance', 15);
+    await app.set('Patient', { Compliance: 15 });
     await app.run(12);
     await expect(app.readingCell('Vte')).toHaveText('225');
   });
 
   test('check 7: a passive patient in PSV raises apnoea', async ({ app }) => {
     await app.set('Ventilator', { Mode: 'PSV' });
-    await expect(app.field('Pressure support')).toHaveValue('10');
+    await app.expectSet('Pressure support', '10');
     await expect(app.banner()).toBeEmpty();
     await app.run(20);
     await expect(app.banner()).toContainText('Apnoea: no backup ventilation');
@@ -90,16 +91,16 @@ test.describe('from New case', () => {
     await app.set('Ventilator', { 'High pressure limit': 20 });
     await app.run(40);
     await expect(app.banner()).toContainText(/High pressure.*Low minute ventilation.*Low Vte/);
-    await app.expectReading('Vte', 100, 10);
+    await expect(app.readingCell('Vte')).toHaveText('100');
     await app.openSummary();
     await expect(app.cases.summaryRows().filter({ hasText: 'High pressure: breath cut short' })).toHaveCount(1);
   });
 
-  test('check 9: Ti 2.5 s at rate 30 is rejected, and the old Ti kept', async ({ app, page }) => {
+  test('check 9: Ti 2.5 s at rate 30 is rejected, and the old Ti kept', async ({ app }) => {
     await app.set('Ventilator', { Mode: 'PC-CMV', 'Set rate': 30, 'Inspiratory time': 2.5 });
     await expect(app.text('Inspiratory time too long for this rate')).toBeInViewport();
     await expect(app.field('Inspiratory time')).toHaveValue('1.0');
-    await expect(page.getByRole('slider', { name: 'Inspiratory time' })).toHaveValue('1');
+    await app.expectSet('Inspiratory time', '1.0');
   });
 });
 
@@ -117,7 +118,7 @@ test('check 10: a saved scenario survives a restart, and can be renamed and dele
   await app.openRow('Severe bronchospasm');
   expect(await app.settings()).toEqual(saved);
   await app.set('Ventilator', { Mode: 'PSV' });
-  await expect(app.field('Pressure support')).toHaveValue('17');
+  await app.expectSet('Pressure support', '17');
   await app.back();
   await app.answer('Discard');
 

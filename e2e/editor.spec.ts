@@ -1,0 +1,192 @@
+import { centreOf } from './support/finger';
+import { expect, test } from './support/fixtures';
+
+const VT = 'Tidal volume';
+const THUMB_PX = 26;
+
+/** Where the thumb is drawn, as a share of its track. */
+async function thumbShare(page) {
+  const [track, thumb] = await Promise.all(['.track', '.thumb'].map((part) => page.locator(part).boundingBox()));
+  return (thumb.x - track.x) / track.width;
+}
+
+async function pxPerUnit(app, span) {
+  return ((await app.slider().boundingBox()).width - THUMB_PX) / span;
+}
+
+test.describe('on the Simulator', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await page.clock.install();
+    await app.startSignedIn();
+    await app.openNewCase();
+  });
+
+  test('a typed number is a marked draft until Set, and covers neither traces nor itself', async ({ app, page }) => {
+    const plot = await page.locator('app-plot-view').boundingBox();
+    const field = await app.field(VT).boundingBox();
+    await app.key(VT, 4200);
+    await app.tap('Erase');
+    await expect(app.field(VT)).toHaveValue('420');
+    await expect(app.field(VT)).toHaveAttribute('inputmode', 'none');
+    await expect(app.field(VT)).toHaveCSS('outline-style', 'dashed');
+    await expect(app.text('200 to 1000, now 500')).toBeVisible();
+    expect([await page.locator('app-plot-view').boundingBox(), await app.field(VT).boundingBox()]).toEqual([
+      plot,
+      field,
+    ]);
+    await app.tap('Cancel');
+    await expect(app.field(VT)).toHaveValue('500');
+    await app.expectSet(VT, '500');
+
+    await app.set('Ventilator', { [VT]: 420 });
+    await expect(app.text('6.0 mL/kg IBW')).toBeVisible();
+    await app.run(13);
+    await expect(app.readingCell('Vte')).toHaveText('420');
+  });
+
+  test('a stepper goes on from a typed number, and not from a refused one', async ({ app }) => {
+    await app.key(VT, 400);
+    await app.tap(`Increase ${VT}`);
+    await app.expectSet(VT, '410');
+    await app.key(VT, 1500);
+    await app.tap(`Increase ${VT}`);
+    await expect(app.text('from 200 to 1000 mL')).toBeInViewport();
+    await app.expectSet(VT, '410');
+  });
+
+  test('a refusal stays through other taps, until a change goes through', async ({ app }) => {
+    await app.set('Ventilator', { [VT]: 1500 });
+    await expect(app.field(VT)).toHaveValue('500');
+    await app.tap('Loops');
+    await app.select('PEEP');
+    await expect(app.field('PEEP')).toBeVisible();
+    await expect(app.text('Tidal volume must be a whole number from 200 to 1000 mL')).toBeInViewport();
+    await app.tap('Increase PEEP');
+    await expect(app.text('must be')).toHaveCount(0);
+  });
+
+  test('a draft does not follow the selection to another setting', async ({ app }) => {
+    await app.key(VT, 40);
+    await app.tab('Patient');
+    await expect(app.field('Compliance')).toHaveValue('50');
+    await app.tab('Ventilator');
+    await expect(app.field(VT)).toHaveValue('500');
+  });
+
+  test('a drag is followed at once, and the thumb stays where it was let go', async ({ app, page }) => {
+    await app.finger.down(await centreOf(app.slider()));
+    await app.finger.moveBy(410 * (await pxPerUnit(app, 800)), 25);
+    await app.expectSet(VT, '910');
+    await expect(app.text('13.0 mL/kg IBW')).toBeVisible();
+    await app.finger.up();
+    await app.openSummary();
+    await expect(app.cases.summaryRows().filter({ hasText: VT })).toHaveText([/500 mL → 910 mL/]);
+    await app.back();
+    await app.expectSimulator();
+    expect(await thumbShare(page)).toBeCloseTo(710 / 800, 2);
+  });
+
+  test('a tap, a wobble or a swipe across the track sets nothing', async ({ app }) => {
+    const { x, y, width } = await app.slider().boundingBox();
+    const nearEnd = { x: x + width - 16, y: y + 22 };
+    await app.finger.drag(nearEnd, 0, 0, 50);
+    await app.finger.drag(nearEnd, -5, 2, 80);
+    await app.finger.drag(nearEnd, -12, -90);
+    await app.tap(`Increase ${VT}`);
+    await app.expectSet(VT, '510');
+  });
+
+  test('a held stepper repeats, stops with the finger, and clamps', async ({ app }) => {
+    await app.freeze();
+    await app.finger.down(await centreOf(app.button(`Decrease ${VT}`)));
+    await expect(app.button(`Decrease ${VT}`)).toHaveCSS('opacity', '0.6');
+    await app.run(0.4);
+    await app.expectSet(VT, '500');
+    await app.run(0.8);
+    await app.finger.up();
+    await app.run(2);
+    await app.expectSet(VT, '400');
+    await app.finger.down(await centreOf(app.button(`Decrease ${VT}`)));
+    await expect(app.button(`Decrease ${VT}`)).toHaveCSS('opacity', '0.6');
+    await app.run(5);
+    await app.finger.up();
+    await app.expectSet(VT, '200');
+  });
+
+  test('two taps in one frame are two steps', async ({ app }) => {
+    await app.freeze();
+    await app.finger.doubleTap(app.button(`Increase ${VT}`));
+    await app.thaw();
+    await app.expectSet(VT, '520');
+  });
+
+  test('a drag stops short of a conflict, and a refused mode names a way that works', async ({ app, page }) => {
+    await app.set('Ventilator', { Mode: 'PC-CMV', 'Inspiratory time': 2.5 });
+    await expect(app.text('Inverse I:E ratio (1.7:1)')).toBeInViewport();
+    await app.select('Set rate');
+    await expect(app.field('Set rate')).toBeVisible();
+    const stepPx = await pxPerUnit(app, 36);
+    await app.finger.down(await centreOf(app.slider()));
+    await app.finger.moveBy(8 * stepPx, 0);
+    await app.expectSet('Set rate', '23');
+    await app.finger.moveBy(8 * stepPx, 0);
+    await app.finger.up();
+    await expect(app.text('Inspiratory time too long')).toBeInViewport();
+    await expect(app.field('Set rate')).toHaveValue('23');
+    expect(await thumbShare(page)).toBeCloseTo(19 / 36, 2);
+
+    await app.set('Ventilator', { Mode: 'VC-CMV', 'Set rate': 30 });
+    await app.set('Ventilator', { Mode: 'PC-CMV' });
+    await expect(app.text('Lower the rate to 23/min or less')).toBeInViewport();
+    await expect(app.button('VC-CMV')).toHaveAttribute('aria-pressed', 'true');
+    await app.set('Ventilator', { 'Set rate': 23, Mode: 'PC-CMV' });
+    await expect(app.button('Mode PC-CMV')).toBeVisible();
+  });
+
+  test('paste and hardware keys work, in the forms that people type', async ({ app, page }) => {
+    for (const [name, pasted, shown] of [
+      [VT, ' 450 mL ', '450'],
+      [VT, '0,42 L', '420'],
+      ['FiO₂', '0,8', '0.80'],
+      ['FiO₂', '45%', '0.45'],
+      ['FiO₂', '６０', '0.60'],
+    ]) {
+      await app.select(name);
+      await app.tap(app.field(name));
+      await page.keyboard.insertText(pasted);
+      await app.tap('Set');
+      await app.expectSet(name, shown);
+    }
+    await app.tap(app.field('FiO₂'));
+    await page.keyboard.type('50\n');
+    await app.expectSet('FiO₂', '0.50');
+    await page.keyboard.type('7');
+    await expect(app.field('FiO₂')).toHaveValue('7');
+    await page.keyboard.press('Escape');
+    await expect(app.field('FiO₂')).toHaveValue('0.50');
+  });
+});
+
+test('in Settings, the weight is always that of the height beside it', async ({ app, page }) => {
+  const weight = page.getByRole('status', { name: 'Ideal body weight' });
+  await app.startSignedIn();
+  await app.tab('Settings');
+  await expect(weight).toHaveText('66.0 kg');
+  await app.key('Height', 16);
+  await expect(weight).toHaveText('– kg');
+  await app.tap('5');
+  await expect(weight).toHaveText('61.5 kg');
+  await expect(weight).toBeInViewport();
+  await app.tap('Cancel');
+  await expect(weight).toHaveText('66.0 kg');
+
+  await app.finger.down(await centreOf(app.slider()));
+  await app.finger.moveBy(-10 * (await pxPerUnit(app, 93)), 0);
+  await expect(app.field('Height')).toHaveValue('160');
+  await expect(weight).toHaveText('56.9 kg');
+  await app.finger.up();
+  await app.key('Height', 300);
+  await app.tap('Set');
+  await expect(app.text('from 136 to 229 cm')).toBeVisible();
+  await expect(app.field('Height')).toHaveValue('160');
+});
