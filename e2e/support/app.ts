@@ -72,6 +72,7 @@ export class App {
   }
 
   async select(name) {
+    await expect(this.button('Set')).toHaveCount(0);
     const turn = this.button(name.endsWith('limit') ? 'Alarm limits' : 'Ventilator settings');
     if (name !== 'Mode' && (await turn.count())) await this.tap(turn);
     await this.tap(this.tile(name));
@@ -81,6 +82,7 @@ export class App {
   async set(panel, values) {
     await this.tab(panel);
     await expect(this.page.getByRole('tabpanel', { name: panel })).toBeVisible();
+    await expect(this.button('Ventilator settings')).toHaveCount(0);
     for (const [name, value] of Object.entries(values)) {
       await this.select(name);
       if (name === 'Mode' || name === 'Flow pattern') {

@@ -17,7 +17,9 @@ section {
   overflow-wrap: anywhere;
 }
 
+/* Shown over the editor, where the keypad cannot push it out of sight. */
 .result {
+  grid-row: 2;
   display: flex;
   flex-wrap: wrap;
   align-items: center;

@@ -25,15 +25,15 @@
 
     <section>
       <h2 class="section-title">Ideal body weight</h2>
-      <p class="result">
-        <output aria-label="Ideal body weight">{{ ibwText(editor.shown()) }} kg</output>
-        <span class="note">To use it in a case, enter it in the Patient panel.</span>
-      </p>
       <app-choice-group label="Sex" [choices]="sexes" [value]="chosen.sex" (chosen)="update({ sex: $event })" />
       <app-number-editor #editor [number]="height" (mistyped)="heightError.set($event)" />
       @if (heightError(); as message) {
         <app-inline-error [message]="message" />
       }
+      <p class="result">
+        <output aria-label="Ideal body weight">{{ ibwText(editor.shown()) }} kg</output>
+        <span class="note">To use it in a case, enter it in the Patient panel.</span>
+      </p>
     </section>
 
     <app-account-section />

@@ -164,6 +164,7 @@
   height: 44px;
   padding: 4px 6px;
   outline-offset: -2px;
+  visibility: var(--sweep-visibility, inherit);
 }
 
 .sweep span {

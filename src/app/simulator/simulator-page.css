@@ -77,6 +77,10 @@ app-control-sheet {
   grid-area: sheet;
 }
 
+.raised {
+  --sweep-visibility: hidden;
+}
+
 /* The raised sheet covers them, and a row of half digits would invite a misreading. */
 .raised app-monitor-strip,
 .raised app-hold-bar {
@@ -111,6 +115,10 @@ app-control-sheet {
   app-status-line,
   app-hold-bar {
     margin-right: var(--safe-right);
+  }
+
+  .raised {
+    --sweep-visibility: visible;
   }
 
   .raised app-monitor-strip {

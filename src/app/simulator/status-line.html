@@ -16,11 +16,9 @@
           }
         </span>
         <span class="next">
-          @if (nextAim(); as next) {
-            <span>Next: {{ next.text }}</span> <small>{{ next.value }}</small>
-          } @else {
-            <span class="solved" role="status">All aims met</span> <small>See the learning points</small>
-          }
+          @let next = nextAim();
+          <span aria-live="polite" [class.solved]="!next">{{ next ? 'Next: ' + next.text : 'All aims met' }}</span>
+          <small>{{ next ? next.value : 'See the learning points' }}</small>
         </span>
         <app-icon [icon]="icons.chevronForward" />
       </button>
