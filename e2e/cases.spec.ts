@@ -33,7 +33,7 @@ test('a deleted case is kept until the next start, then purged', async ({ app, p
 
 test('the dialog checks its limits, and asks before dropping typed text', async ({ app, page }) => {
   await app.openNewCase();
-  await app.button('Save').click();
+  await app.tap('Save');
   await app.type('Name', '   ');
   await expect(app.text('Enter a name of 1 to 60 characters')).toBeVisible();
   await app.type('Name', 'x'.repeat(61));
@@ -42,7 +42,7 @@ test('the dialog checks its limits, and asks before dropping typed text', async 
   await expect(app.text('The notes have 501 characters; the limit is 500')).toBeVisible();
   await app.settled();
 
-  for (const leave of [() => app.cases.dialogButton('Cancel').click(), () => page.goBack(), app.androidBack]) {
+  for (const leave of [() => app.tap(app.cases.dialogButton('Cancel')), () => page.goBack(), app.androidBack]) {
     await leave();
     await expect(app.text('Discard what you typed?')).toBeVisible();
     await app.answer('Cancel');
@@ -56,9 +56,9 @@ test('markup and any script stay text everywhere', async ({ app, page }) => {
   const name = '<img src=x onerror=alert(1)><b>喘息</b> ربو &amp;';
   await app.cases.saveNewCase(name, '<i>notes</i>');
   await expect(app.text('<i>notes</i>')).toBeVisible();
-  await app.button(`Actions for ${name}`).click();
+  await app.tap(`Actions for ${name}`);
   await expect(page.locator('ion-action-sheet')).toContainText(name);
-  await app.button('Delete').click();
+  await app.tap('Delete');
   await expect(page.getByRole('alertdialog')).toContainText(name);
   await app.answer('Cancel');
   await app.openRow('喘息');
@@ -77,7 +77,7 @@ test('a full disk keeps the dialog and its text, and a double-tapped retry saves
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
-  await app.button('Save').click();
+  await app.tap('Save');
   await app.field('Notes').fill('Long notes');
   await app.type('Name', 'Precious');
   await expect(app.text("Not saved. This device's storage is full")).toBeVisible();
@@ -90,7 +90,7 @@ test('a full disk keeps the dialog and its text, and a double-tapped retry saves
 test('a blocked database says so, and a retry saves once', async ({ app }) => {
   await app.openNewCase();
   const release = await app.cases.blockDatabase();
-  await app.button('Save').click();
+  await app.tap('Save');
   await app.type('Name', 'Patient');
   await expect(app.text('storage is blocked or busy')).toBeVisible();
   await release();
@@ -118,7 +118,7 @@ test('a database that cannot open is named in the list and the dialog, and both 
   await app.goto('home/cases');
   await expect(app.text('Your cases could not be read')).toBeVisible();
   await app.openNewCase();
-  await app.button('Save').click();
+  await app.tap('Save');
   await app.type('Name', 'Patient');
   await expect(app.text('Not saved')).toBeVisible();
   await other.close();

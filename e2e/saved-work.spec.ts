@@ -13,7 +13,7 @@ test.describe('saving over a case', () => {
     await app.set('Ventilator', { 'Tidal volume': 420 });
     await app.cases.saveAs('ARDS 6');
     await app.set('Ventilator', { 'Tidal volume': 280 });
-    await app.button('Save').click();
+    await app.tap('Save');
     await expect(app.cases.defaultButton()).toHaveText('Update');
   });
 
@@ -26,7 +26,7 @@ test.describe('saving over a case', () => {
     expect(await volumesByName(app)).toEqual({ 'ARDS 6': 420, 'ARDS 4': 280 });
 
     await app.set('Ventilator', { 'Tidal volume': 300 });
-    await app.button('Save').click();
+    await app.tap('Save');
     await app.type('Name', ' ARDS 4 ');
     await expect(app.cases.dialog()).toHaveCount(0);
     expect(await volumesByName(app)).toEqual({ 'ARDS 6': 420, 'ARDS 4': 300 });
@@ -47,7 +47,7 @@ test.describe('saving over a case', () => {
 test.describe('what is reported as failed does not happen', () => {
   async function saveNewCase(app) {
     await app.openNewCase();
-    await app.button('Save').click();
+    await app.tap('Save');
     await app.type('Name', 'Late');
   }
   const WRITES = {
@@ -55,7 +55,7 @@ test.describe('what is reported as failed does not happen', () => {
     Rename: [async (app) => (await app.cases.caseAction('Kept', 'Rename'), app.type('Name', 'Late')), 'Not saved'],
     Duplicate: [(app) => app.cases.caseAction('Kept', 'Duplicate'), 'Not duplicated'],
     Delete: [(app) => app.cases.deleteCase('Kept'), 'Not deleted'],
-    'a preference': [async (app) => (await app.tab('Settings'), app.button('Female').click()), 'Not changed'],
+    'a preference': [async (app) => (await app.tab('Settings'), app.tap('Female')), 'Not changed'],
   };
   for (const [name, [write, report]] of Object.entries(WRITES)) {
     test(`${name}, with storage blocked`, async ({ app }) => {
@@ -75,6 +75,17 @@ test.describe('what is reported as failed does not happen', () => {
       expect(await stored()).toEqual(before);
     });
   }
+
+  test('a preference shows at once, and goes back when it cannot be stored', async ({ app }) => {
+    await app.startSignedIn();
+    await app.tab('Settings');
+    await app.tap('L');
+    await expect.poll(() => app.cases.table('preferences')).toMatchObject([{ volumeUnit: 'L' }]);
+    await app.cases.blockDatabase();
+    await app.tap('mL');
+    await expect(app.button('mL')).toHaveAttribute('aria-pressed', 'true');
+    await expect(app.button('L')).toHaveAttribute('aria-pressed', 'true');
+  });
 });
 
 test.describe('copies', () => {
@@ -210,7 +221,7 @@ test("version 1's case, log and preferences open whole, and the case gets its co
   await app.openRow('Severe bronchospasm');
   await app.expectSet('Tidal volume', '0.435');
   await app.openSummary();
-  await app.cases.earlierRuns().click();
+  await app.tap(app.cases.earlierRuns());
   await expect(app.cases.summaryRows()).toHaveText([/0\.550 L → 0\.435 L/, /Pplat 17\.[67]/, /High pressure/]);
   await expect(app.cases.total('Time run')).toHaveText('1:15');
 

@@ -21,7 +21,7 @@ async function closeSummary(app) {
 test('a run of steps is one change, said with the limit that followed it', async ({ app }) => {
   await app.openNewCase();
   // Paused, the steps have no time between them, however slow the machine.
-  await app.button('Pause').click();
+  await app.tap('Pause');
   for (const volumeMl of [490, 450, 400]) await app.set('Ventilator', { 'Tidal volume': volumeMl });
   await app.openSummary();
   await expect(app.cases.summaryRows()).toHaveText([
@@ -47,13 +47,11 @@ test("a scenario's earlier runs are listed and opened, and Back returns step by 
   const peepRow = app.cases.summaryRows().filter({ hasText: 'PEEP' });
   await expect(app.cases.earlierRuns()).toHaveText([/1\schange/, /1\schange/]);
   for (const peep of [16, 14]) {
-    await app.settled();
-    await app.cases.earlierRuns().first().click();
+    await app.tap(app.cases.earlierRuns().first());
     await expect(peepRow).toHaveText([new RegExp(`12 cmH₂O → ${peep} cmH₂O`)]);
     await expect(app.text('Earlier run ·')).toHaveCount(1);
   }
   for (const peep of [16, 18]) {
-    await app.settled();
     await app.back();
     await expect(peepRow).toHaveText([new RegExp(`→ ${peep} cmH₂O`)]);
   }
@@ -78,8 +76,7 @@ test("the run that made a case is among that case's, and a deleted case takes it
     await app.openRow(name);
     await app.set('Ventilator', { PEEP: 10 });
     await app.openSummary();
-    await app.settled();
-    await app.cases.earlierRuns().click();
+    await app.tap(app.cases.earlierRuns());
     await expect(app.text(made)).toBeVisible();
     await app.goto('home/cases');
     await app.answer('Discard');
@@ -113,8 +110,7 @@ test('a damaged log shows what can be read, and a long one is all within reach',
   ]);
   await app.openSummary();
   await expect(app.cases.earlierRuns()).toHaveText([/120\schanges/, /no\schanges/]);
-  await app.settled();
-  await app.cases.earlierRuns().first().click();
+  await app.tap(app.cases.earlierRuns().first());
   await expect(app.cases.total('Changes')).toHaveText(['120']);
   await expect(async () => {
     await app.cases.summaryRows().last().scrollIntoViewIfNeeded();

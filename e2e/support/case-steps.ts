@@ -23,13 +23,13 @@ export class CaseSteps {
     await this.app.settled();
     await this.app.field('Name').fill(name);
     if (notes !== undefined) await this.app.field('Notes').fill(notes);
-    await this.dialogButton(button).click();
+    await this.app.tap(this.dialogButton(button));
     await expect(this.dialog()).toHaveCount(0);
     await this.app.settled();
   }
 
   async saveAs(name, notes, button) {
-    await this.app.button('Save').click();
+    await this.app.tap('Save');
     await this.submitDialog(name, notes, button);
   }
 
@@ -43,10 +43,8 @@ export class CaseSteps {
   }
 
   async caseAction(name, action) {
-    await this.app.button(`Actions for ${name}`).click();
-    await expect(this.app.button(action)).toBeVisible();
-    await this.app.settled();
-    await this.app.button(action).click();
+    await this.app.tap(`Actions for ${name}`);
+    await this.app.tap(action);
     await expect(this.app.page.locator('ion-action-sheet')).toHaveCount(0);
   }
 

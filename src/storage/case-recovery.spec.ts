@@ -65,6 +65,31 @@ it('does not undo a delete that comes in the middle of a recovery', async () => 
   expect(await namesAfterEviction()).toEqual([]);
 });
 
+it('leaves no copy that a recovery wrote while the delete was waiting', async () => {
+  await device.a.saveCase('c1', content('Deleted'));
+  const copy = JSON.stringify(device.key('a/case/c1'));
+  const { put } = IDBObjectStore.prototype;
+  vi.spyOn(IDBObjectStore.prototype, 'put').mockImplementationOnce(function (row) {
+    device.setKey('a/case/c1', copy);
+    return put.call(this, row);
+  });
+  await device.a.deleteCase('c1');
+  expect(device.keys()).toEqual([]);
+});
+
+it('restores nothing for an account that is erased after its copies were read', async () => {
+  await device.a.saveCase('c1', content('Secret'));
+  await device.evict();
+  let erasing;
+  vi.spyOn(LocalStorage.prototype, 'getItem').mockImplementationOnce(function (key) {
+    erasing = device.a.eraseAll();
+    return this[key];
+  });
+  await device.a.recovery.run();
+  await erasing;
+  expect([await device.db.savedCases.count(), device.keys()]).toEqual([0, []]);
+});
+
 it('counts a save as saved when its copy fails, and renews the copy at the next start', async () => {
   await device.a.saveCase('c1', content('Before'));
   vi.spyOn(LocalStorage.prototype, 'setItem').mockImplementationOnce(() => {

@@ -22,6 +22,7 @@ it.each([
   ['ARDS', ['ARDS (copy)', 'ARDS (copy 2)'], 'ARDS (copy 3)'],
   ['ARDS (copy)', ['ARDS (copy)'], 'ARDS (copy 2)'],
   ['ARDS (copy 2)', ['ARDS (copy)', 'ARDS (copy 2)'], 'ARDS (copy 3)'],
+  [`${'x'.repeat(52)} severe`, [], `${'x'.repeat(52)} (copy)`],
   ['🫁'.repeat(60), [], `${'🫁'.repeat(53)} (copy)`],
   ['🫁'.repeat(60), [`${'🫁'.repeat(53)} (copy)`], `${'🫁'.repeat(51)} (copy 2)`],
 ])('names a copy of %j beside %j', (name, taken, expected) => {

@@ -1,3 +1,5 @@
+import 'fake-indexeddb/auto';
+import { Dexie } from 'dexie';
 import { describe, expect, it, vi } from 'vitest';
 import { content, device, failureOf, LocalStorage, log, namesOf } from './testing/device';
 
@@ -103,6 +105,11 @@ describe('with storage full', () => {
     device.fill();
     await expect(WRITES[name](device.a)).rejects.toThrow('storage is full');
     expect(await everything()).toEqual(before);
+  });
+
+  it('a quota that is found at the commit says so too', async () => {
+    const aborted = new Dexie.AbortError(new DOMException('Full', 'QuotaExceededError'));
+    await expect(device.db.commit(['savedCases'], () => Promise.reject(aborted))).rejects.toThrow('storage is full');
   });
 
   it('a delete frees the case, its logs and its copy', async () => {

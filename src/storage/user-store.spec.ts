@@ -83,6 +83,12 @@ describe('logs', () => {
     expect(await listedIds('case:c1')).toEqual(['interrupted']);
   });
 
+  it('stay with an earlier case when they are linked to another', async () => {
+    await device.a.saveLog(log('l1', 'new', { savedAs: ['case:c1'] }));
+    await device.a.linkLogs(['l1'], 'c2');
+    expect([await listedIds('case:c1'), await listedIds('case:c2')]).toEqual([['l1'], ['l1']]);
+  });
+
   it('go with a deleted case, unless a scenario or another case lists them', async () => {
     for (const id of ['c1', 'c2']) await device.a.saveCase(id, content(id));
     await device.a.saveLog(log('own', 'case:c1'));

@@ -1,3 +1,14 @@
+/* With large text the button goes under the title. */
+.bar {
+  flex-wrap: wrap;
+  padding-top: calc(8px + var(--ion-safe-area-top, 0px));
+  padding-bottom: 8px;
+
+  h1 {
+    flex: auto;
+  }
+}
+
 .column {
   padding-top: 4px;
 }

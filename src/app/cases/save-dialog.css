@@ -7,6 +7,12 @@
 
   h1 {
     flex: 999 1 auto;
+    /* Large text stops growing where the bar would leave no room for the form and a keyboard. */
+    font-size: min(1.375rem, 8vmin);
+  }
+
+  .pill {
+    font-size: min(1rem, 6.5vmin);
   }
 }
 

@@ -27,6 +27,11 @@ import { Icon } from '../widgets/icon';
       margin: 4px 0 2px;
       font-size: 24px;
     }
+    /* Large text stops growing where three labels would no longer fit. */
+    ion-tab-button span {
+      font-size: min(1em, 5.5vmin);
+      white-space: nowrap;
+    }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })

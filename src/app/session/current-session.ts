@@ -43,8 +43,6 @@ export class CurrentSession {
 
   /** Resolves to whether the user may leave, and if so ends the draft. */
   async confirmLeaving(): Promise<boolean> {
-    // A number that is still being typed counts as a change.
-    (document.activeElement as HTMLElement | null)?.blur();
     const session = this.session();
     if (!session) return true;
     if (session.hasUnsavedChanges() && !(await this.saveOrDiscard(session))) return false;

@@ -11,9 +11,12 @@ h2 {
 dl {
   display: flex;
   flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 8px 16px;
+  gap: 8px;
   margin: 12px 0 16px;
+
+  div {
+    flex: 1 0 3.75rem;
+  }
 }
 
 dd {
@@ -31,6 +34,7 @@ li {
 }
 
 ol > li {
+  flex-wrap: wrap;
   align-items: baseline;
   padding: 10px 0;
 }
@@ -41,6 +45,7 @@ ol > li {
 
 .event {
   display: grid;
+  flex: 1 1 10rem;
   min-width: 0;
   overflow-wrap: break-word;
   gap: 2px;
