@@ -94,7 +94,7 @@ for (const { width, height, mode, textPercent = 100 } of SCREENS) {
       await app.set('Ventilator', { 'High rate limit': 10, 'Low minute ventilation limit': 20 });
       await app.tap(/Expiratory hold/);
       await app.run(15);
-      await expect(app.line()).toContainText(/High pressure.*Low minute.*Low Vte.*High rate/);
+      await expect(app.banner()).toContainText(/High pressure.*Low minute.*Low Vte.*High rate/);
       await app.tap('Pause');
       for (const part of ['app-plot-view', 'app-monitor-strip', 'app-hold-bar', '.warning']) {
         await expect(page.locator(part)).toBeInViewport({ ratio: 0.99 });
@@ -242,6 +242,10 @@ test('the sheet rests at the stop nearest to where it is let go, and a flick tak
     await expectRest();
   }
   await dragBy(40, 100);
+  await expectTucked();
+  await dragBy(-40, 100);
+  await expectWorking();
+  await dragBy(150);
   await expectTucked();
   await app.tab('Ventilator');
   await expectWorking();

@@ -108,7 +108,9 @@ export class App {
     ]) {
       await open();
       await expect(this.tile(lastTile)).toBeVisible();
-      spoken.push(...(await this.page.locator('.mode, .tile').evaluateAll((all) => all.map((one) => one.ariaLabel))));
+      spoken.push(
+        ...(await this.page.locator('button.mode, .tile').evaluateAll((all) => all.map((one) => one.ariaLabel))),
+      );
     }
     return spoken;
   }

@@ -74,11 +74,15 @@ ion-alert.ios,
 ion-alert.md {
   --backdrop-opacity: 0.55;
 
+  /* On a small screen it scrolls as a whole, so that its message is never a slit between title and buttons. */
   .alert-wrapper {
+    display: block;
+    overflow-y: auto;
     border-radius: 22px;
   }
 
   .alert-message {
+    max-height: none;
     overflow-wrap: anywhere;
     white-space: pre-line;
   }

@@ -42,7 +42,6 @@ export class ControlSheet {
   protected readonly dragged = signal<{ heightPx: number; workingPx: number; restingPx: number } | null>(null);
 
   readonly isTucked = computed(() => this.stop() === 'tucked' && !this.dragged());
-  /** Raised text stays until the finger lifts, since a touch ends when the element that it began on goes. */
   readonly isRaised = computed(() => {
     const dragged = this.dragged();
     return this.stop() === 'raised' || (dragged !== null && dragged.heightPx > dragged.workingPx);

@@ -22,6 +22,7 @@ import { SWEEPS_S } from '../../storage/records';
 import { Dialogs } from '../services/dialogs';
 import { UserData } from '../services/user-data';
 import type { LiveSimulation } from '../session/live-simulation';
+import { keepAwakeWhile } from './keep-awake';
 
 interface Axis {
   readonly name: string;
@@ -66,6 +67,8 @@ export class PlotView {
   protected readonly showsMissed = signal(false);
 
   constructor() {
+    keepAwakeWhile(() => this.live().isRunning());
+
     const observer = new ResizeObserver(([{ contentRect }]) => {
       // A page that Ionic has hidden has no size, and nothing to draw.
       this.size.set(contentRect.width > 0 ? `${contentRect.width}x${contentRect.height}` : '');

@@ -22,7 +22,6 @@ import { CaseBrief } from './case-brief';
 import { ControlPanels } from './control-panels';
 import { ControlSheet, type SheetStop } from './control-sheet';
 import { HoldBar } from './hold-bar';
-import { keepAwakeWhile } from './keep-awake';
 import { MonitorStrip } from './monitor-strip';
 import { PlotView } from './plot-view';
 import { StatusLine } from './status-line';
@@ -58,7 +57,6 @@ export class SimulatorPage {
   });
 
   constructor() {
-    keepAwakeWhile(() => this.session()?.live.isRunning() ?? false);
     inject(DestroyRef).onDestroy(() => this.session()?.live.setOnScreen(false));
     const { wentToBackground$ } = inject(AppState);
     wentToBackground$.pipe(takeUntilDestroyed()).subscribe(() => {

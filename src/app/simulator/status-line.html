@@ -26,11 +26,11 @@
       <button
         type="button"
         class="small"
-        [attr.aria-label]="progress"
+        [attr.aria-label]="nextAim() ? progress : 'All aims met'"
         [attr.aria-expanded]="isListOpen()"
         (click)="listToggled.emit()"
       >
-        <span class="count">{{ metCount() }}/{{ aims.length }}</span> Aims
+        <span class="count">{{ metCount() }}/{{ aims.length }}</span> {{ nextAim() ? 'Aims' : 'All met' }}
       </button>
     }
   } @else if (!level) {

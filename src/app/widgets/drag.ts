@@ -1,5 +1,4 @@
-import { DestroyRef, ElementRef, inject } from '@angular/core';
-import { GestureController } from '@ionic/angular/gesture-controller';
+import { ElementRef, inject } from '@angular/core';
 
 /** A finger that moves less than this is tapping. */
 const SLOP_PX = 8;
@@ -7,33 +6,37 @@ const SLOP_PX = 8;
 /** Distances count from where the finger landed, rightwards or downwards. */
 export interface Drag {
   move(distancePx: number): void;
-  end(distancePx: number, durationMs: number): void;
+  end?(distancePx: number, durationMs: number): void;
 }
 
-/** Follows drags along one axis of the component that calls it, or of its parts that match `handle`. */
+/**
+ * Follows drags along one axis of the component that calls it, or of its parts that match `handle`.
+ * Ionic's gestures drop a frame's later moves, and so can rest a notch short of the finger.
+ */
 export function onDrag(axis: 'x' | 'y', start: () => Drag, handle = '*'): void {
-  const position = axis === 'x' ? 'currentX' : 'currentY';
-  let landed = { px: 0, ms: 0 };
+  const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  const across = axis === 'x' ? 'y' : 'x';
+  let landing: PointerEvent | null = null;
   let drag: Drag | null = null;
-  const gesture = inject(GestureController).create({
-    el: inject<ElementRef<HTMLElement>>(ElementRef).nativeElement,
-    gestureName: `drag-${axis}`,
-    direction: axis,
-    threshold: SLOP_PX,
-    canStart: (detail) => {
-      landed = { px: detail[position], ms: detail.event.timeStamp };
-      return (detail.event.target as Element).closest(handle) !== null;
-    },
-    onStart: () => void (drag = start()),
-    onMove: (detail) => {
-      drag?.move(detail[position] - landed.px);
-    },
-    onEnd: (detail) => {
-      drag?.end(detail[position] - landed.px, detail.event.timeStamp - landed.ms);
-    },
+  let distancePx = 0;
+
+  host.addEventListener('pointerdown', (event) => {
+    if (!drag) landing = (event.target as Element).closest(handle) ? event : null;
   });
-  gesture.enable();
-  inject(DestroyRef).onDestroy(() => {
-    gesture.destroy();
+  host.addEventListener('pointermove', (event) => {
+    if (event.pointerId !== landing?.pointerId || event.buttons === 0) return;
+    distancePx = event[axis] - landing[axis];
+    if (!drag && Math.abs(distancePx) > Math.max(SLOP_PX, Math.abs(event[across] - landing[across]))) {
+      host.setPointerCapture(event.pointerId);
+      drag = start();
+    }
+    drag?.move(distancePx);
   });
+  for (const type of ['pointerup', 'pointercancel'] as const) {
+    host.addEventListener(type, (event) => {
+      if (event.pointerId !== landing?.pointerId) return;
+      drag?.end?.(distancePx, event.timeStamp - landing.timeStamp);
+      landing = drag = null;
+    });
+  }
 }

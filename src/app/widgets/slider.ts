@@ -20,6 +20,7 @@ const THUMB_PX = 26;
       padding: 0 13px;
       overflow: hidden;
       touch-action: pan-y;
+      user-select: none;
     }
     .track {
       height: 4px;
@@ -64,11 +65,12 @@ export class Slider {
     onDrag('x', () => {
       const [quantity, startValue] = [this.quantity(), this.value()];
       const unitsPerPx = (quantity.max - quantity.min) / (host.clientWidth - THUMB_PX);
-      const move = (distancePx: number): void => {
-        // A second finger can choose another setting in mid-drag.
-        if (quantity === this.quantity()) this.moved.emit(snapToStep(quantity, startValue + distancePx * unitsPerPx));
+      return {
+        move: (distancePx): void => {
+          // A second finger can choose another setting in mid-drag.
+          if (quantity === this.quantity()) this.moved.emit(snapToStep(quantity, startValue + distancePx * unitsPerPx));
+        },
       };
-      return { move, end: move };
     });
   }
 
