@@ -5,24 +5,17 @@
   <button type="button" class="pill cancel" (click)="host.dismiss(undefined, 'cancel')">Cancel</button>
   @if (request().saveAsNew) {
     <div class="ways">
-      <button
-        type="button"
-        class="pill outlined"
-        [class.filled]="!isNewByDefault"
-        [attr.aria-disabled]="isSaving()"
-        (click)="submit(false)"
-      >
-        Update
-      </button>
-      <button
-        type="button"
-        class="pill outlined"
-        [class.filled]="isNewByDefault"
-        [attr.aria-disabled]="isSaving()"
-        (click)="submit(true)"
-      >
-        Save as new
-      </button>
+      @for (isAsNew of [false, true]; track isAsNew) {
+        <button
+          type="button"
+          class="pill outlined"
+          [class.filled]="isAsNew === isNewByDefault"
+          [attr.aria-disabled]="isSaving()"
+          (click)="submit(isAsNew)"
+        >
+          {{ isAsNew ? 'Save as new' : 'Update' }}
+        </button>
+      }
     </div>
   } @else {
     <button type="button" class="pill filled" [attr.aria-disabled]="isSaving()" (click)="submit(false)">Save</button>
