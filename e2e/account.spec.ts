@@ -31,7 +31,7 @@ async function expectNothingDeleted(app, reason) {
 
 test('privacy can be read on Sign-in and in Settings', async ({ app }) => {
   const read = async () => {
-    await app.text(/^Privacy$/).tap();
+    await app.tap(app.text(/^Privacy$/));
     await expect(app.text('Your e-mail address goes to the sign-in service')).toBeInViewport();
     await expect(app.text('stay on this device')).toBeInViewport();
   };
@@ -56,7 +56,7 @@ test.describe('Delete account', () => {
     await app.account.signIn('b@example.com');
     await app.cases.saveNewCase('Case of B');
     await app.tab('Settings');
-    await app.button('3 s').click();
+    await app.tap('3 s');
 
     const release = await holdRequests(page, `**/${DELETE}`);
     const requested = page.waitForRequest(`**/${DELETE}`);

@@ -57,7 +57,7 @@ test('every screen survives a reload from a plain static server', async ({ app, 
   await expect(app.heading('My cases')).toBeVisible();
 });
 
-test("against a stand-in for Capacitor's bridge, the status bar is set and Back leads to Scenarios, then out", async ({
+test("against a stand-in for Capacitor's bridge, the plugins are called and Back leads to Scenarios, then out", async ({
   app,
   page,
 }) => {
@@ -70,6 +70,7 @@ test("against a stand-in for Capacitor's bridge, the status bar is set and Back 
       remove: ({ key }) => void stored.delete(key),
       keys: () => ({ keys: [...stored.keys()] }),
     };
+    window.nativeValues = () => [...stored.values()];
     window.nativeCalls = [];
     window.androidBridge = {};
     window.Capacitor = {
@@ -89,6 +90,9 @@ test("against a stand-in for Capacitor's bridge, the status bar is set and Back 
   await app.openRow('ARDS');
   await app.androidBack();
   await expect(app.heading('Scenarios')).toBeVisible();
+  await app.settled();
+  await app.cases.saveNewCase('Copied');
+  await expect.poll(() => page.evaluate(() => window.nativeValues().join())).toContain('Copied');
   for (const tab of ['My cases', 'Settings']) {
     await app.settled();
     await app.tab(tab);

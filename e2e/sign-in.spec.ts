@@ -73,7 +73,7 @@ test('the address, the Code field and the wait survive a restart, for as long as
   await expect(app.field('Code')).toBeFocused();
 
   await holdDateAt(page, 60);
-  await app.button('Send again').click();
+  await app.tap('Send again');
   await expect(app.button('Send again in 60 s')).toBeVisible();
   expect(await supabase.requests('otp')).toHaveLength(2);
 
@@ -137,7 +137,7 @@ test('a code belongs to the address on screen', async ({ app, supabase }) => {
   await expect(app.field('Code')).toHaveValue('');
 
   await app.field('E-mail').fill('right@example.com');
-  await app.button('Send code').tap();
+  await app.tap('Send code');
   await app.type('Code', MOCK_CODE);
   await expect(app.heading('Scenarios')).toBeVisible();
   expect(await supabase.requests('verify')).toMatchObject([{ body: { email: 'right@example.com' } }]);
@@ -248,7 +248,7 @@ test('a refused refresh returns to Sign-in, and the cases wait', async ({ app, p
   await app.startSignedIn();
   await app.cases.saveNewCase('Kept');
   await app.openRow('Kept');
-  await app.button('Save').click();
+  await app.tap('Save');
   await app.field('Name').fill('Half typed');
 
   await supabase.reply('token', failure(400, 'refresh_token_not_found'));

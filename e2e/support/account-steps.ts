@@ -24,10 +24,10 @@ export class AccountSteps {
   /** Taps a button in Settings, and answers its question. */
   async choose(button, answer) {
     await this.app.tab('Settings');
-    await this.app.button(button).click();
+    await this.app.tap(button);
     await expect(this.dialog()).toContainText(`${button}?`);
     await this.app.settled();
-    await this.dialog().getByRole('button', { name: answer }).click();
+    await this.app.tap(this.dialog().getByRole('button', { name: answer }));
     await expect(this.app.text(`${button}?`)).toHaveCount(0);
   }
 

@@ -1,0 +1,63 @@
+import { expect, mailedCode, release, test as base } from './support/fixtures';
+import { ENTER, WebKit } from './support/webkit';
+
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  webkit: async ({}, use, testInfo) => {
+    const webkit = new WebKit();
+    try {
+      await webkit.start(testInfo.outputPath('home'));
+      await use(webkit);
+      await webkit.photograph(testInfo.outputPath('last-screen.png'));
+    } finally {
+      webkit.stop();
+    }
+  },
+});
+
+test('in WebKit: sign in, set a number, hold, save and reload', async ({ webkit }) => {
+  const email = 'webkit@example.com';
+  await webkit.goto(release().appUrl);
+  await webkit.click('input', 'E-mail');
+  await webkit.type(email);
+  await webkit.click('button', 'Send code');
+  await webkit.click('input', 'Code');
+  await webkit.type(await mailedCode(email));
+  await webkit.click('button', 'Sign in');
+  await webkit.click('ion-tab-button', 'My cases');
+  await webkit.click('button', 'New case');
+
+  // Typing after a tap replaces the number, from a keyboard and from the keypad.
+  await webkit.click('button', 'Tidal volume 500 mL');
+  await webkit.click('input', 'Tidal volume');
+  await webkit.type('450');
+  await expect.poll(() => webkit.value('Tidal volume')).toBe('450');
+  await webkit.type(ENTER);
+  await webkit.find('button', 'Tidal volume 450 mL');
+  await webkit.click('input', 'Tidal volume');
+  for (const key of '390') await webkit.click('app-keypad button', key);
+  await expect.poll(() => webkit.value('Tidal volume')).toBe('390');
+  await webkit.click('app-number-editor button', 'Set');
+  await webkit.click('button', 'Increase Tidal volume');
+  await webkit.find('button', 'Tidal volume 400 mL');
+
+  // The breath under way keeps its old volume. Then PEEP 5 + 400 mL / 50 mL/cmH2O.
+  await expect.poll(() => webkit.text('app-monitor-strip'), { timeout: 30_000 }).toMatch(/\b400/);
+  await webkit.click('button', 'Inspiratory hold');
+  await expect.poll(() => webkit.text('app-hold-bar'), { timeout: 30_000 }).toMatch(/Pplat 13\b/);
+
+  await webkit.click('button', 'Save');
+  await webkit.click('input', 'Name');
+  await webkit.type('From WebKit');
+  await webkit.click('app-save-dialog button', 'Save');
+  await expect
+    .poll(() => webkit.evaluate(() => document.querySelector('ion-toast')?.message))
+    .toBe('Saved to My cases.');
+
+  await webkit.click('button', 'Back');
+  await webkit.find('button.row', 'From WebKit');
+  await webkit.reload();
+  await webkit.click('button.row', 'From WebKit');
+  await webkit.find('button', 'Tidal volume 400 mL');
+  await expect.poll(() => webkit.text('app-monitor-strip'), { timeout: 30_000 }).toMatch(/\b400/);
+});
