@@ -18,7 +18,8 @@ const TILE_SIZE_PX = 64;
 const PREVIOUS_BREATH_ALPHA = 0.42;
 
 interface Tile {
-  readonly context: CanvasRenderingContext2D;
+  /** Made when the pen first comes by: a loop leaves most of its graph empty. */
+  context?: CanvasRenderingContext2D;
   readonly left: number;
   readonly top: number;
   isBlank: boolean;
@@ -67,23 +68,19 @@ class Loop {
     private readonly area: Area,
     private readonly axes: LoopAxes,
   ) {
-    const { host, pixelRatio } = layout;
+    const { pixelRatio } = layout;
     const size = (this.tileSize = Math.round(TILE_SIZE_PX * pixelRatio));
     const margin = (this.margin = LINE_WIDTH_PX * pixelRatio);
     for (let top = Math.floor(area.top - margin); top < area.top + area.height + margin; top += size) {
       for (let left = Math.floor(area.left - margin); left < area.left + area.width + margin; left += size) {
-        const context = addCanvas(host, size, size, pixelRatio);
-        context.canvas.style.transform = `translate(${left / pixelRatio}px, ${top / pixelRatio}px)`;
-        context.translate(-left, -top);
-        context.strokeStyle = COLOURS[axes.colour];
-        this.tiles.push({ context, left, top, isBlank: true });
+        this.tiles.push({ left, top, isBlank: true });
       }
     }
   }
 
   startBreath(previousStart: number, currentStart: number): void {
     for (const tile of this.tiles) {
-      if (!tile.isBlank) tile.context.clearRect(tile.left, tile.top, this.tileSize, this.tileSize);
+      if (!tile.isBlank) tile.context?.clearRect(tile.left, tile.top, this.tileSize, this.tileSize);
       tile.isBlank = true;
     }
     // Starting one sample early draws the jump with which each breath opens.
@@ -122,13 +119,22 @@ class Loop {
     for (const tile of this.tiles) {
       if (tile.left > right + margin || tile.left + tileSize < left - margin) continue;
       if (tile.top > bottom + margin || tile.top + tileSize < top - margin) continue;
-      const { context } = tile;
+      const context = (tile.context ??= this.addTileCanvas(tile));
       context.globalAlpha = alpha;
       context.beginPath();
       for (let index = 0; index < points.length; index += 2) context.lineTo(points[index], points[index + 1]);
       context.stroke();
       tile.isBlank = false;
     }
+  }
+
+  private addTileCanvas({ left, top }: Tile): CanvasRenderingContext2D {
+    const { host, pixelRatio } = this.layout;
+    const context = addCanvas(host, this.tileSize, this.tileSize, pixelRatio);
+    context.canvas.style.transform = `translate(${left / pixelRatio}px, ${top / pixelRatio}px)`;
+    context.translate(-left, -top);
+    context.strokeStyle = COLOURS[this.axes.colour];
+    return context;
   }
 
   private xOf(sample: number): number {

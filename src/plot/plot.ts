@@ -62,6 +62,8 @@ export function addCanvas(
   const context = canvas.getContext('2d');
   if (!context) throw new Error('Canvas 2D is not available.');
   context.lineWidth = LINE_WIDTH_PX * pixelRatio;
-  context.lineCap = context.lineJoin = 'round';
+  context.lineCap = 'round';
+  // Right angles stay square, and anything sharper is bevelled, so that no corner overshoots its value.
+  context.miterLimit = 1.5;
   return context;
 }

@@ -19,7 +19,8 @@ export class Waveforms implements Plot {
   // Reused, because each new animation slows the next until the garbage collector runs.
   private readonly slide = new KeyframeEffect(this.row, null);
   private readonly scrolling = new Animation(this.slide);
-  private readonly tiles: CanvasRenderingContext2D[];
+  /** Each is made when it is first drawn on. */
+  private readonly tiles: (CanvasRenderingContext2D | undefined)[];
   private readonly tileWidth: number;
   private readonly pixelsPerS: number;
 
@@ -34,12 +35,12 @@ export class Waveforms implements Plot {
     private readonly layout: Layout,
     private readonly sweepS: number,
   ) {
-    const { host, width, height, pixelRatio } = layout;
+    const { host, width, pixelRatio } = layout;
     this.tileWidth = Math.round(TILE_WIDTH_PX * pixelRatio);
     this.pixelsPerS = width / sweepS;
     this.row.style.willChange = 'transform';
     const tileCount = Math.ceil((width + 2 * LAG_S * this.pixelsPerS) / this.tileWidth) + 2;
-    this.tiles = Array.from({ length: tileCount }, () => addCanvas(this.row, this.tileWidth, height, pixelRatio));
+    this.tiles = Array.from({ length: tileCount });
     host.replaceChildren(this.row);
   }
 
@@ -93,18 +94,30 @@ export class Waveforms implements Plot {
 
   /** Tiles are placed from the newest column, so that offsets stay small however long the session runs. */
   private bringTilesTo(newestColumn: number): void {
-    const { height, pixelRatio } = this.layout;
-    for (let column = newestColumn - this.tiles.length + 1; column <= newestColumn; column++) {
-      const tile = this.tileOf(column);
-      if (column > this.newestColumn) tile.clearRect(0, 0, this.tileWidth, height);
-      tile.canvas.style.transform = `translateX(${((column - newestColumn) * this.tileWidth) / pixelRatio}px)`;
-    }
+    const firstNewColumn = this.newestColumn + 1;
     this.newestColumn = newestColumn;
+    for (let column = newestColumn - this.tiles.length + 1; column <= newestColumn; column++) {
+      const tile = this.tiles[this.slotOf(column)];
+      if (column >= firstNewColumn) tile?.clearRect(0, 0, this.tileWidth, this.layout.height);
+      if (tile) this.place(tile, column);
+    }
   }
 
   private tileOf(column: number): CanvasRenderingContext2D {
+    const { height, pixelRatio } = this.layout;
+    const slot = this.slotOf(column);
+    return (this.tiles[slot] ??= this.place(addCanvas(this.row, this.tileWidth, height, pixelRatio), column));
+  }
+
+  private slotOf(column: number): number {
     const count = this.tiles.length;
-    return this.tiles[((column % count) + count) % count];
+    return ((column % count) + count) % count;
+  }
+
+  private place(tile: CanvasRenderingContext2D, column: number): CanvasRenderingContext2D {
+    const offsetPx = ((column - this.newestColumn) * this.tileWidth) / this.layout.pixelRatio;
+    tile.canvas.style.transform = `translateX(${offsetPx}px)`;
+    return tile;
   }
 
   private drawOnTile(tile: CanvasRenderingContext2D, left: number, from: number, to: number): void {

@@ -103,6 +103,8 @@ export class LiveSimulation {
       this.loop.start();
     } else {
       this.loop.stop();
+      // One more frame, to stop the scrolling.
+      this.onFrame?.();
       this.observer.stopped();
     }
   }

@@ -99,8 +99,6 @@ export class PlotView {
         if (needed !== scales) this.scales.set(needed);
         else plot.draw(live.displayTimeS, live.isRunning());
       };
-      // A pause must stop the scrolling.
-      live.runState();
       untracked(draw);
       live.onFrame = draw;
       onCleanup(() => {
