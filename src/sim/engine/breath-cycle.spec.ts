@@ -166,6 +166,18 @@ describe('spontaneous breaths', () => {
     expect(breaths[1].timeS).toBeCloseTo(2 + 6 / 2, 1);
   });
 
+  it('stop at once at an effort rate of 0, and start again with a whole effort', () => {
+    const { sim, runTo, breaths } = start({ mode: 'CPAP', muscleAmplitudeCmH2O: 8 });
+    runTo(0.5);
+    sim.change({ patientRate: 0 });
+    runTo(0.51);
+    expect(sim.phase).toBe('expiration');
+    runTo(10);
+    sim.change({ patientRate: 15 });
+    runTo(15);
+    expect(breaths.map(({ timeS }) => timeS)).toEqual([0, 10, 14].map((startS) => expect.closeTo(startS + 0.02, 1)));
+  });
+
   it('mark no effort that peaks in an inspiration as missed', () => {
     const { sim, run } = start({ mode: 'PC_CMV', muscleAmplitudeCmH2O: 3 });
     run(30);

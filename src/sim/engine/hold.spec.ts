@@ -92,11 +92,13 @@ it('does not lapse for having passed over a slow breath', () => {
 });
 
 it('takes an expiratory hold again when a change overtakes it', () => {
-  const { sim, runTo, startTimes } = start(TRAPPING);
+  const { sim, runTo, startTimes, samples } = start(TRAPPING);
   runTo(121);
   sim.toggleHold('expiratory');
   runTo(122.2);
   sim.change({ peepCmH2O: 10 });
+  runTo(122.4);
+  expect(samples.at(-1).pressure).toBeCloseTo(10 + TRAPPED_CMH2O, 6);
   runTo(123);
   expect(sim.hold('expiratory')).toMatchObject({ state: 'waiting', result: null });
   runTo(126);

@@ -37,6 +37,24 @@ describe('apnoea', () => {
     expect(around(run, 60)).toEqual([['highRate'], ['apnoea', 'lowMinuteVent']]);
   });
 
+  it('leaves its silence out of the readings that follow', () => {
+    const { sim, runTo } = start({ mode: 'CPAP', muscleAmplitudeCmH2O: 8, patientRate: 2, inspTimeFraction: 0.2 });
+    runTo(31);
+    expect(sim.readings.rrTotal).toBe(0);
+  });
+
+  it('is not raised while a very slow breath is still coming in', () => {
+    const slow = { complianceMlPerCmH2O: 150, resistanceCmH2OPerLPerS: 50, patientRate: 1, inspTimeFraction: 0.5 };
+    const { sim, runTo, breaths } = start({
+      ...slow,
+      mode: 'CPAP',
+      muscleAmplitudeCmH2O: 20,
+      triggerSensitivityLpm: 0.5,
+    });
+    runTo(20.5);
+    expect([breaths[0].timeS < 0.4, sim.phase, sim.activeAlarms]).toEqual([true, 'inspiration', []]);
+  });
+
   it('keeps low minute ventilation on, whatever its limit', () => {
     const { sim, run } = start({ mode: 'PSV' });
     run(21);
@@ -113,6 +131,12 @@ describe('high pressure', () => {
 describe('low Vte', () => {
   it('takes two stacks to raise', () => {
     expect(around(start({ lowVteMl: 600 }), 8)).toEqual([[], ['lowVte']]);
+  });
+
+  it('is raised by two stacks 15 s apart', () => {
+    const { sim, runTo } = start({ lowVteMl: 600, setRate: 4 });
+    runTo(30);
+    expect(sim.activeAlarms).toContain('lowVte');
   });
 
   it('is compared as displayed', () => {
@@ -240,6 +264,15 @@ describe('driving pressure', () => {
     const { sim, hold } = start({ tidalVolumeMl, complianceMlPerCmH2O: 25 });
     hold('inspiratory');
     expect(sim.activeAlarms).toEqual(alarms);
+  });
+
+  it('is not cleared by a hold that an effort spoiled', () => {
+    const { sim, hold, run } = start({ complianceMlPerCmH2O: 25 });
+    hold('inspiratory');
+    sim.change({ muscleAmplitudeCmH2O: 4, patientRate: 20, inspTimeFraction: 0.5 });
+    run(20);
+    expect(hold('inspiratory')).toBe('patientEffort');
+    expect(sim.activeAlarms).toEqual(['drivingPressure']);
   });
 
   it('stays through changes and other holds, until an inspiratory hold reads 15 or less', () => {

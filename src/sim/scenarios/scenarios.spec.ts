@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { runCase } from '../case-runner';
-import { startScenario } from '../testing/run';
+import { start, startScenario } from '../testing/run';
 import { judgeAims } from './aims';
 import { findScenario, SCENARIOS } from './scenarios';
 
@@ -136,12 +136,30 @@ it('counts timed breaths and second triggers against one breath per effort', () 
 });
 
 it('lets no hold spoil one breath per effort', () => {
-  const session = startScenario('breathing-trial');
-  session.sim.change({ mode: 'PSV', pressureSupportCmH2O: 12 });
-  session.run(30);
+  // These efforts last 0.4 s, so the hold swallows one whole.
+  const session = start({ mode: 'PSV', muscleAmplitudeCmH2O: 8, patientRate: 30, inspTimeFraction: 0.2 });
+  session.run(29.5);
   session.hold('expiratory');
   session.run(6);
+  expect(session.startTimes().filter((timeS) => timeS > 29 && timeS < 32)).toEqual([]);
   expect(aimsOf('breathing-trial', session)[1].value).toBe('yes');
+});
+
+it('needs both pressures of a hold within their limits', () => {
+  const session = startScenario('ards');
+  session.sim.change({ tidalVolumeMl: 448 });
+  session.hold('inspiratory');
+  expect(aimsOf('ards', session)[1]).toMatchObject({ value: '28.0, 16.0', isMet: false });
+});
+
+it.each([
+  [2, false],
+  [3, true],
+])('with Paw held %s above PEEP, no flow starvation is met: %s', (pressureSupportCmH2O, isMet) => {
+  const session = startScenario('double-triggering');
+  session.sim.change({ mode: 'PSV', pressureSupportCmH2O });
+  session.run(30);
+  expect(aimsOf('double-triggering', session)[2].isMet).toBe(isMet);
 });
 
 it.each([{ ibwKg: 70 }, { complianceMlPerCmH2O: 46 }, { patientRate: 16 }])(

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { HEIGHT, idealBodyWeightKg } from './body-weight';
-import { formatNumber, formatSetting, parseTyped, stepFrom } from './field-text';
+import { formatNumber, formatSetting, parseTyped, snapToStep, stepFrom } from './field-text';
 import { FIELD_KEYS, FIELDS, isChoiceKey } from './fields';
 
 it.each([
@@ -44,6 +44,11 @@ it.each(FIELD_KEYS.filter((key) => !isChoiceKey(key)))('%s reads back its own co
 
 it('steps from between notches to the nearest one', () => {
   expect([1, -1].map((direction) => stepFrom(FIELDS.tidalVolumeMl, 205, direction))).toEqual([210, 200]);
+});
+
+it('snaps a drag to the nearest notch in range', () => {
+  expect([-50, 504, 506, 2000].map((value) => snapToStep(FIELDS.tidalVolumeMl, value))).toEqual([200, 500, 510, 1000]);
+  expect(snapToStep(FIELDS.fio2, 0.567)).toBe(0.57);
 });
 
 it('words settings', () => {
