@@ -22,7 +22,8 @@ interface Tile {
   context?: CanvasRenderingContext2D;
   readonly left: number;
   readonly top: number;
-  isBlank: boolean;
+  /** The number of the last segment drawn on it, or null while it is blank. */
+  lastSegment: number | null;
 }
 
 /** The current breath over the fainter previous one, as pressure-volume and flow-volume loops. */
@@ -58,6 +59,7 @@ class Loop {
   private readonly tiles: Tile[] = [];
   private readonly tileSize: number;
   private readonly margin: number;
+  private segmentCount = 0;
   private penSample = 0;
   private penX = 0;
   private penY = 0;
@@ -73,15 +75,15 @@ class Loop {
     const margin = (this.margin = LINE_WIDTH_PX * pixelRatio);
     for (let top = Math.floor(area.top - margin); top < area.top + area.height + margin; top += size) {
       for (let left = Math.floor(area.left - margin); left < area.left + area.width + margin; left += size) {
-        this.tiles.push({ left, top, isBlank: true });
+        this.tiles.push({ left, top, lastSegment: null });
       }
     }
   }
 
   startBreath(previousStart: number, currentStart: number): void {
     for (const tile of this.tiles) {
-      if (!tile.isBlank) tile.context?.clearRect(tile.left, tile.top, this.tileSize, this.tileSize);
-      tile.isBlank = true;
+      if (tile.lastSegment !== null) tile.context?.clearRect(tile.left, tile.top, this.tileSize, this.tileSize);
+      tile.lastSegment = null;
     }
     // Starting one sample early draws the jump with which each breath opens.
     this.movePen(previousStart - 1);
@@ -100,32 +102,35 @@ class Loop {
   }
 
   private drawTo(last: number, alpha: number): void {
-    const { tileSize, margin } = this;
-    const points = [this.penX, this.penY];
-    let [left, right, top, bottom] = [this.penX, this.penX, this.penY, this.penY];
+    const touched = new Set<CanvasRenderingContext2D>();
     while (this.penSample < last) {
-      const x = this.xOf(++this.penSample);
-      const y = this.yOf(this.penSample);
+      const [x, y] = [this.xOf(++this.penSample), this.yOf(this.penSample)];
       // Late in expiration the pen all but stands still, and then nothing is drawn.
-      if (Math.abs(x - this.penX) + Math.abs(y - this.penY) < margin / 2) continue;
-      points.push((this.penX = x), (this.penY = y));
-      left = Math.min(left, x);
-      right = Math.max(right, x);
-      top = Math.min(top, y);
-      bottom = Math.max(bottom, y);
+      if (Math.abs(x - this.penX) + Math.abs(y - this.penY) < this.margin / 2) continue;
+      for (const tile of this.tiles) {
+        if (!this.mayCross(tile, x, y)) continue;
+        const context = (tile.context ??= this.addTileCanvas(tile));
+        if (!touched.has(context)) context.beginPath();
+        if (tile.lastSegment !== this.segmentCount || !touched.has(context)) context.moveTo(this.penX, this.penY);
+        context.lineTo(x, y);
+        touched.add(context);
+        tile.lastSegment = this.segmentCount + 1;
+      }
+      this.segmentCount++;
+      [this.penX, this.penY] = [x, y];
     }
-    if (points.length === 2) return;
-
-    for (const tile of this.tiles) {
-      if (tile.left > right + margin || tile.left + tileSize < left - margin) continue;
-      if (tile.top > bottom + margin || tile.top + tileSize < top - margin) continue;
-      const context = (tile.context ??= this.addTileCanvas(tile));
+    // One stroke to a tile, so that a faint line does not darken where it meets itself.
+    for (const context of touched) {
       context.globalAlpha = alpha;
-      context.beginPath();
-      for (let index = 0; index < points.length; index += 2) context.lineTo(points[index], points[index + 1]);
       context.stroke();
-      tile.isBlank = false;
     }
+  }
+
+  /** Whether a line from the pen to a point comes near a tile. */
+  private mayCross({ left, top }: Tile, x: number, y: number): boolean {
+    const overlaps = (start: number, a: number, b: number): boolean =>
+      Math.max(a, b) + this.margin >= start && Math.min(a, b) - this.margin <= start + this.tileSize;
+    return overlaps(left, this.penX, x) && overlaps(top, this.penY, y);
   }
 
   private addTileCanvas({ left, top }: Tile): CanvasRenderingContext2D {

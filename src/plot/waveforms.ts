@@ -4,6 +4,7 @@ import { CHANNELS, shareOf } from './scales';
 
 const TILE_WIDTH_PX = 40;
 const MARK_SIZE_PX = 5;
+const LEVEL_WITHIN_PX = 0.5;
 const MARK_COLOUR = '#ffffff';
 /** The right edge runs this far behind the model, so that the traces scroll on every frame but are drawn on few. */
 const LAG_S = 0.13;
@@ -126,9 +127,13 @@ export class Waveforms implements Plot {
     CHANNELS.forEach((channel, lane) => {
       const { top, height } = areas[lane];
       tile.beginPath();
+      const yOf = (sample: number): number =>
+        top + (1 - shareOf(scales[channel], ring[channel][ring.slot(sample)])) * height;
+      let penY = NaN;
       for (let sample = from; sample <= to; sample++) {
-        const share = shareOf(scales[channel], ring[channel][ring.slot(sample)]);
-        tile.lineTo(ring.timeOf(sample) * pixelsPerS - left, top + (1 - share) * height);
+        // A level stretch needs only its ends.
+        if (sample < to && Math.abs(yOf(sample) - penY) + Math.abs(yOf(sample + 1) - penY) < LEVEL_WITHIN_PX) continue;
+        tile.lineTo(ring.timeOf(sample) * pixelsPerS - left, (penY = yOf(sample)));
       }
       tile.strokeStyle = COLOURS[channel];
       tile.stroke();

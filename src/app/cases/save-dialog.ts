@@ -96,13 +96,8 @@ export class SaveDialogOpener {
 
   /** Resolves to whether the case was saved. */
   async open(request: SaveRequest): Promise<boolean> {
-    let outcome: { role?: string } | undefined;
-    await this.dialogs.show(async () => {
-      const modal = await this.create(request);
-      modal.addEventListener('ionModalDidDismiss', ({ detail }) => (outcome = detail));
-      return modal;
-    });
-    return outcome?.role === SAVED;
+    const { role } = await this.dialogs.show(() => this.create(request));
+    return role === SAVED;
   }
 
   private async create(request: SaveRequest): Promise<HTMLIonModalElement> {

@@ -12,7 +12,6 @@ const TOAST_MS_PER_CHARACTER = 30;
 export const FORCED = 'forced';
 
 interface Outcome {
-  readonly data?: unknown;
   readonly role?: string;
 }
 
@@ -77,9 +76,22 @@ export class Dialogs {
     return this.toast(`${whatFailed} ${(error as Error).message}`);
   }
 
-  /** Presents an overlay, and resolves to its data once it has gone. */
-  async show(create: () => Promise<Overlay>): Promise<unknown> {
-    return (await this.present(create)).data;
+  /** Presents an overlay, and resolves once it has gone. Two taps at once open only one. */
+  async show(create: () => Promise<Overlay>): Promise<Outcome> {
+    if (this.isOpening) return {};
+    this.isOpening = true;
+    let dismissed: Promise<Outcome>;
+    try {
+      const overlay = await create();
+      overlay.classList.toggle('bedside', isInSimulator(this.router.url));
+      dismissed = overlay.onDidDismiss().finally(() => (this.open = this.open.filter((other) => other !== overlay)));
+      void this.lastToast?.dismiss();
+      this.open.push(overlay);
+      await overlay.present();
+    } finally {
+      this.isOpening = false;
+    }
+    return dismissed;
   }
 
   /** Cancels the topmost dialog, and says whether there was one, or one on its way. */
@@ -97,26 +109,8 @@ export class Dialogs {
       role: answer,
       cssClass: isDestructive && 'destructive',
     }));
-    const { role } = await this.present(() => create([...buttons, { text: 'Cancel', role: 'cancel' }]));
+    const { role } = await this.show(() => create([...buttons, { text: 'Cancel', role: 'cancel' }]));
     return options.find(({ answer }) => answer === role)?.answer ?? null;
-  }
-
-  /** Two taps at once open only one. */
-  private async present(create: () => Promise<Overlay>): Promise<Outcome> {
-    if (this.isOpening) return {};
-    this.isOpening = true;
-    let dismissed: Promise<Outcome>;
-    try {
-      const overlay = await create();
-      overlay.classList.toggle('bedside', isInSimulator(this.router.url));
-      dismissed = overlay.onDidDismiss().finally(() => (this.open = this.open.filter((other) => other !== overlay)));
-      void this.lastToast?.dismiss();
-      this.open.push(overlay);
-      await overlay.present();
-    } finally {
-      this.isOpening = false;
-    }
-    return dismissed;
   }
 
   private closeAll(): void {

@@ -21,7 +21,7 @@ export class Session {
   readonly live: LiveSimulation;
   /** The scenario that the case came from, whatever has been changed since. */
   readonly scenario: Scenario | undefined;
-  /** It opens on the scenario's brief, and runs only from Start. */
+  /** A scenario opened afresh shows its brief first. */
   readonly opensOnBrief: boolean;
   readonly logFailure: Signal<string | null>;
 

@@ -78,6 +78,7 @@ export class PlotView {
       observer.disconnect();
     });
 
+    let lastView: 'loops' | number | undefined;
     afterRenderEffect((onCleanup) => {
       if (!this.size()) return;
       const [live, tracker, scales] = [this.live(), this.tracker(), this.scales()];
@@ -99,7 +100,10 @@ export class PlotView {
         if (needed !== scales) this.scales.set(needed);
         else plot.draw(live.displayTimeS, live.isRunning());
       };
-      untracked(draw);
+      // A tap that changes the view is answered at once with its axes, and the next frame brings the ink.
+      const view = this.showsLoops() ? 'loops' : this.sweepS();
+      if (view === lastView || !untracked(live.isRunning)) untracked(draw);
+      lastView = view;
       live.onFrame = draw;
       onCleanup(() => {
         if (live.onFrame === draw) live.onFrame = null;

@@ -1,4 +1,12 @@
-import { afterNextRender, ChangeDetectionStrategy, Component, ElementRef, inject, output } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  inject,
+  input,
+  output,
+} from '@angular/core';
 import { backspaceOutline } from 'ionicons/icons';
 import { Icon } from './icon';
 
@@ -22,6 +30,12 @@ import { Icon } from './icon';
       gap: 4px;
       scroll-margin: 16px;
     }
+    /* Built and laid out beforehand, so that it opens at once. */
+    :host(.closed) {
+      position: absolute;
+      inset: auto 0 0;
+      visibility: hidden;
+    }
     button {
       display: grid;
       place-items: center;
@@ -36,10 +50,16 @@ import { Icon } from './icon';
     }
   `,
   // The field keeps the focus, so that hardware keys and paste go on working.
-  host: { role: 'group', 'aria-label': 'Keypad', '(mousedown)': '$event.preventDefault()' },
+  host: {
+    role: 'group',
+    'aria-label': 'Keypad',
+    '[class.closed]': '!isOpen()',
+    '(mousedown)': '$event.preventDefault()',
+  },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class Keypad {
+  readonly isOpen = input.required<boolean>();
   readonly typed = output<string>();
   readonly erased = output();
 
@@ -48,8 +68,8 @@ export class Keypad {
 
   constructor() {
     const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-    afterNextRender(() => {
-      host.scrollIntoView({ block: 'nearest' });
+    afterRenderEffect(() => {
+      if (this.isOpen()) host.scrollIntoView({ block: 'nearest' });
     });
   }
 }

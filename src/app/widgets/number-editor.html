@@ -1,8 +1,6 @@
 @let field = quantity();
 @let isTyping = draft() !== null;
-@if (isTyping) {
-  <app-keypad (typed)="type($event)" (erased)="erase()" />
-}
+<app-keypad [isOpen]="isTyping" (typed)="type($event)" (erased)="erase()" />
 <div class="caption">
   <label [for]="id">{{ field.label }}</label>
   <span>{{ isTyping ? range() + ', now ' + valueText() : hint() }}</span>
