@@ -49,7 +49,7 @@ test('a scenario opens on its brief, and the status line then leads through the 
   await app.tap('Start');
   await app.freeze();
   await app.run(12);
-  await expect(app.button(/Aims: 2 of 4 met.*Next: Breaths of 4 to 6.5 mL\/kg 8.0/)).toBeVisible();
+  await expect(app.button(/Aims: 2 of 4 met.*Next: Breaths of 4 to 6.5 mL\/kg now 8.0/)).toBeVisible();
 
   await app.tap(/Inspiratory hold/);
   await app.run(5);

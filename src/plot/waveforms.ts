@@ -7,7 +7,7 @@ const MARK_SIZE_PX = 5;
 const LEVEL_WITHIN_PX = 0.5;
 const MARK_COLOUR = '#ffffff';
 /** The right edge runs this far behind the model, so that the traces scroll on every frame but are drawn on few. */
-const LAG_S = 0.13;
+const LAG_S = 0.2;
 /** More is drawn when less than this is left beyond the edge: two frames' worth. */
 const REFILL_BELOW_S = 0.035;
 
@@ -55,13 +55,14 @@ export class Waveforms implements Plot {
   /** The compositor moves the row on every frame, with no work for the main thread, and stops where the ink does. */
   private scroll(fromS: number, toS: number): void {
     const { width, pixelRatio } = this.layout;
-    const transform = [fromS, toS].map((edgeS) => {
-      const offset = width + this.newestColumn * this.tileWidth - edgeS * this.pixelsPerS;
-      return `translateX(${Math.round(offset) / pixelRatio}px)`;
-    });
+    const [from, to] = [fromS, toS].map((edgeS) =>
+      Math.round(width + this.newestColumn * this.tileWidth - edgeS * this.pixelsPerS),
+    );
+    const transform = [from, to].map((offset) => `translateX(${offset / pixelRatio}px)`);
     this.row.style.transform = transform[1];
     this.slide.setKeyframes({ transform });
-    this.slide.updateTiming({ duration: (toS - fromS) * 1000 });
+    // By whole device pixels, which the compositor copies instead of resampling.
+    this.slide.updateTiming({ duration: (toS - fromS) * 1000, easing: `steps(${Math.max(1, from - to)})` });
     // Unlike play(), this starts it in the present frame, so the traces do not stutter.
     this.scrolling.startTime = document.timeline.currentTime;
   }

@@ -100,7 +100,7 @@ ion-alert.md {
     min-height: 44px;
     margin: 0;
     padding: 6px 12px;
-    border: 1.5px solid var(--accent);
+    border: 0 !important;
     border-radius: 22px;
     background: var(--accent);
     color: var(--on-accent);
@@ -110,13 +110,13 @@ ion-alert.md {
     white-space: normal;
 
     &.destructive {
-      border-color: var(--danger);
+      box-shadow: inset 0 0 0 1.5px var(--danger);
       background: none;
       color: var(--danger);
     }
 
     &.alert-button-role-cancel {
-      border-color: var(--outline);
+      box-shadow: inset 0 0 0 1.5px var(--outline);
       background: none;
       color: var(--ink);
     }
@@ -124,6 +124,7 @@ ion-alert.md {
 
   .alert-button-inner {
     justify-content: center;
+    min-height: 0;
   }
 }
 

@@ -44,7 +44,8 @@
     min-height: 100%;
     margin-top: 0 !important;
     padding-right: var(--safe-right);
-    border-radius: 20px 0 0;
+    border-radius: 0;
+    box-shadow: none;
   }
 
   .surface:not(.raised) {

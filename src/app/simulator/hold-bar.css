@@ -39,6 +39,7 @@ button {
 .status {
   font-size: min(0.6875em, 3.6cqw);
   font-variant-numeric: tabular-nums;
+  text-wrap: balance;
 }
 
 .status app-icon {

@@ -6,6 +6,9 @@
   display: grid;
   grid-template: repeat(3, 1fr) / 1fr;
   contain: strict;
+  /* An opaque layer of its own: each frame is composited from this up, and not from the whole page. */
+  background: var(--screen);
+  will-change: transform;
   font-size: min(0.6875em, 14px);
   line-height: 1.2;
 }
@@ -41,6 +44,8 @@
   z-index: 1;
   padding: 0 4px;
   border-radius: 0 0 6px;
+  /* Otherwise the three would share one layer as large as the plot. */
+  will-change: transform;
   background: color-mix(in srgb, var(--screen) 75%, transparent);
 }
 

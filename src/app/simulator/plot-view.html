@@ -22,7 +22,7 @@
     </div>
   }
   @if (hasSquareLoop()) {
-    <p class="caveat">An ideal ventilator holds its pressure exactly, hence the straight sides.</p>
+    <p class="caveat">Only an ideal ventilator makes so square a pressure loop.</p>
   }
 } @else {
   @for (lane of lanes(); track $index) {

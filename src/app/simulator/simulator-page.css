@@ -90,7 +90,7 @@ app-control-sheet {
 /* The width keeps an upright phone upright when its keyboard takes half of the height. */
 @media (orientation: landscape) and (min-width: 560px) {
   main {
-    --key-height: clamp(44px, 50vh - 142px, 64px);
+    --key-height: clamp(44px, 50vh - 132px - var(--safe-bottom) / 2, 72px);
     grid-template:
       'bar status' max-content
       'plot holds' max-content
@@ -114,7 +114,8 @@ app-control-sheet {
 
   app-status-line,
   app-hold-bar {
-    margin-right: var(--safe-right);
+    border-right: var(--safe-right) solid var(--ground);
+    background: var(--ground);
   }
 
   .raised {

@@ -18,7 +18,7 @@
         <span class="next">
           @let next = nextAim();
           <span aria-live="polite" [class.solved]="!next">{{ next ? 'Next: ' + next.text : 'All aims met' }}</span>
-          <small>{{ next ? next.value : 'See the learning points' }}</small>
+          <small>{{ next ? nextValue() : 'See the learning points' }}</small>
         </span>
         <app-icon [icon]="icons.chevronForward" />
       </button>

@@ -45,6 +45,8 @@ export class StatusLine {
 
   protected readonly metCount = computed(() => this.aims()?.filter(({ isMet }) => isMet).length ?? 0);
   protected readonly nextAim = computed(() => this.aims()?.find(({ isMet }) => !isMet));
+  /** On a line of its own, a bare number would say nothing. */
+  protected readonly nextValue = computed(() => this.nextAim()?.value.replace(/^(?=[\d≤])/, 'now '));
 
   private readonly audiblePriority = computed(() => {
     const priority = this.priority();
