@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
 
-/** A row of pills, one of them chosen. It shows only what it is given, so a refused choice never sticks. */
+/** A row of pills, one of them chosen. Unlike ion-segment it shows only what it is given, so a refusal never sticks. */
 @Component({
   selector: 'app-choice-group',
   template: `

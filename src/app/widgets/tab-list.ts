@@ -1,7 +1,10 @@
 import { ChangeDetectionStrategy, Component, input, output, viewChildren, type ElementRef } from '@angular/core';
 import type { Choice } from '../../sim/settings/fields';
 
-/** Tabs that the arrow keys move between. ion-segment costs 7 kB gzipped, which the limit on scripts cannot spare. */
+/**
+ * Tabs that the arrow keys move between. In the bench, ion-segment took a third longer over a tap and a tenth longer
+ * to open the Simulator, and left under 3% of the goals for heap and for script size.
+ */
 @Component({
   selector: 'app-tab-list',
   template: `
