@@ -245,7 +245,7 @@ test('the sheet rests at the stop nearest to where it is let go, and a flick tak
   await expectTucked();
   await dragBy(-40, 100);
   await expectWorking();
-  await dragBy(150);
+  await dragBy(150, 100);
   await expectTucked();
   await app.tab('Ventilator');
   await expectWorking();

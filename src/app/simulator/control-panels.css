@@ -144,6 +144,11 @@ small {
 }
 
 @media (orientation: landscape) and (min-width: 560px) {
+  .notice p {
+    padding-inline: 8px;
+    font-size: 0.75em;
+  }
+
   .handle {
     flex-basis: 0;
     visibility: hidden;

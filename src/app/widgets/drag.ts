@@ -32,6 +32,10 @@ export function onDrag(axis: 'x' | 'y', start: () => Drag, handle = '*'): void {
     }
     drag?.move(distancePx);
   });
+  // Otherwise Chromium takes a quick drag for a fling, and spends the next tap on stopping it.
+  host.addEventListener('touchmove', (event) => {
+    if (drag && event.cancelable) event.preventDefault();
+  });
   for (const type of ['pointerup', 'pointercancel'] as const) {
     host.addEventListener(type, (event) => {
       if (event.pointerId !== landing?.pointerId) return;
