@@ -57,7 +57,10 @@ export class SimulatorPage {
   });
 
   constructor() {
-    inject(DestroyRef).onDestroy(() => this.session()?.live.setOnScreen(false));
+    inject(DestroyRef).onDestroy(() => {
+      // A page that has already left may be destroyed after its successor has taken the session over.
+      if (this.isOnScreen) this.session()?.live.setOnScreen(false);
+    });
     const { wentToBackground$ } = inject(AppState);
     wentToBackground$.pipe(takeUntilDestroyed()).subscribe(() => {
       const live = this.session()?.live;
