@@ -18,8 +18,8 @@ export interface RunObserver {
 
 /** A simulation that runs in real time while it is on screen, and shows its state as signals. */
 export class LiveSimulation {
-  /** The plot's hook. Samples go straight from the ring to the canvas, past Angular. */
-  onFrame: (() => void) | null = null;
+  /** The plots' hooks. Samples go straight from the ring to the canvas, past Angular. */
+  readonly frameListeners = new Set<() => void>();
 
   private readonly simulation: Simulation;
   private readonly mirrors: (() => void)[] = [];
@@ -27,10 +27,11 @@ export class LiveSimulation {
     this.advance(steps);
   });
   private readonly state = signal<RunState>('running');
-  private readonly isOnScreen = signal(false);
+  /** On quick Back and Forward, Ionic has two pages on one session, and lets them come and go out of order. */
+  private readonly pagesOnScreen = signal<readonly object[]>([]);
 
   readonly runState = this.state.asReadonly();
-  readonly isRunning = computed(() => this.isOnScreen() && this.state() === 'running');
+  readonly isRunning = computed(() => this.pagesOnScreen().length > 0 && this.state() === 'running');
 
   readonly settings = this.mirror((simulation) => simulation.settings);
   readonly observation = this.mirror((simulation) => simulation.observation);
@@ -64,8 +65,9 @@ export class LiveSimulation {
     return this.simulation.timeS + this.loop.spareS;
   }
 
-  setOnScreen(isOnScreen: boolean): void {
-    this.isOnScreen.set(isOnScreen);
+  setOnScreen(page: object, isOnScreen: boolean): void {
+    const others = this.pagesOnScreen().filter((other) => other !== page);
+    this.pagesOnScreen.set(isOnScreen ? [...others, page] : others);
     this.startOrStop();
   }
 
@@ -95,7 +97,7 @@ export class LiveSimulation {
     if (!this.simulation.advance(steps)) this.setRunState('reset');
     this.observer.timePassed();
     this.publish();
-    this.onFrame?.();
+    for (const listener of this.frameListeners) listener();
   }
 
   private startOrStop(): void {
@@ -104,7 +106,7 @@ export class LiveSimulation {
     } else {
       this.loop.stop();
       // One more frame, to stop the scrolling.
-      this.onFrame?.();
+      for (const listener of this.frameListeners) listener();
       this.observer.stopped();
     }
   }

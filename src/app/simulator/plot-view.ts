@@ -104,10 +104,8 @@ export class PlotView {
       const view = this.showsLoops() ? 'loops' : this.sweepS();
       if (view === lastView || !untracked(live.isRunning)) untracked(draw);
       lastView = view;
-      live.onFrame = draw;
-      onCleanup(() => {
-        if (live.onFrame === draw) live.onFrame = null;
-      });
+      live.frameListeners.add(draw);
+      onCleanup(() => live.frameListeners.delete(draw));
     });
   }
 

@@ -57,10 +57,7 @@ export class SimulatorPage {
   });
 
   constructor() {
-    inject(DestroyRef).onDestroy(() => {
-      // A page that has already left may be destroyed after its successor has taken the session over.
-      if (this.isOnScreen) this.session()?.live.setOnScreen(false);
-    });
+    inject(DestroyRef).onDestroy(() => this.session()?.live.setOnScreen(this, false));
     const { wentToBackground$ } = inject(AppState);
     wentToBackground$.pipe(takeUntilDestroyed()).subscribe(() => {
       const live = this.session()?.live;
@@ -71,12 +68,12 @@ export class SimulatorPage {
   ionViewWillEnter(): void {
     this.isOnScreen = true;
     this.session.set(this.current.session());
-    this.session()?.live.setOnScreen(true);
+    this.session()?.live.setOnScreen(this, true);
   }
 
   ionViewWillLeave(): void {
     this.isOnScreen = false;
-    this.session()?.live.setOnScreen(false);
+    this.session()?.live.setOnScreen(this, false);
     // Ionic has already detached this page, so nothing else would stop the tone and let the screen sleep.
     this.changeDetector.detectChanges();
   }
