@@ -7,6 +7,7 @@ import { DEFAULT_PREFERENCES, type Preferences } from '../../storage/records';
 import { purgeDeletedCases } from '../../storage/user-rows';
 import { UserStore } from '../../storage/user-store';
 import { Account } from './account';
+import { Dialogs } from './dialogs';
 
 const RETRY_AFTER_MS = 2000;
 
@@ -16,6 +17,7 @@ export type Live<Value> = { readonly value: Value } | 'loading' | 'failed';
 @Injectable({ providedIn: 'root' })
 export class UserData {
   private readonly user = inject(Account).user;
+  private readonly dialogs = inject(Dialogs);
   private readonly db = new Database();
 
   readonly store = computed(() => {
@@ -54,7 +56,7 @@ export class UserData {
     });
   }
 
-  /** Shows the change at once. If it cannot be stored, it is taken back and the promise rejects. */
+  /** Shows the change at once. If it cannot be stored, it is taken back and a toast says why. */
   async updatePreferences(change: Partial<Preferences>): Promise<void> {
     const store = this.store();
     const pending = { ...change };
@@ -63,6 +65,8 @@ export class UserData {
       await store?.updatePreferences(change);
       // The live query reports a moment later, and the old value must not show in between.
       if (store === this.store()) this.storedPreferences.update((stored) => ({ ...stored, ...change }));
+    } catch (error) {
+      void this.dialogs.toastFailure('Not changed.', error);
     } finally {
       this.pendingChanges.update((changes) => changes.filter((other) => other !== pending));
     }

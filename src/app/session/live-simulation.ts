@@ -97,7 +97,7 @@ export class LiveSimulation {
     if (!this.simulation.advance(steps)) this.setRunState('reset');
     this.observer.timePassed();
     this.publish();
-    for (const listener of this.frameListeners) listener();
+    this.redraw();
   }
 
   private startOrStop(): void {
@@ -106,9 +106,13 @@ export class LiveSimulation {
     } else {
       this.loop.stop();
       // One more frame, to stop the scrolling.
-      for (const listener of this.frameListeners) listener();
+      this.redraw();
       this.observer.stopped();
     }
+  }
+
+  private redraw(): void {
+    for (const listener of this.frameListeners) listener();
   }
 
   /** A signal that follows the simulation, and wakes Angular only when its value has changed. */

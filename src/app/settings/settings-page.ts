@@ -5,7 +5,6 @@ import type { VolumeUnit } from '../../sim/settings/field-text';
 import type { Choice } from '../../sim/settings/fields';
 import { SWEEPS_S, type Preferences } from '../../storage/records';
 import { ChoiceGroup } from '../widgets/choice-group';
-import { Dialogs } from '../services/dialogs';
 import { InlineError } from '../widgets/inline-error';
 import { NumberEditor, type EditedNumber } from '../widgets/number-editor';
 import { UserData } from '../services/user-data';
@@ -20,7 +19,6 @@ import { AccountSection } from './account-section';
 })
 export class SettingsPage {
   private readonly data = inject(UserData);
-  private readonly dialogs = inject(Dialogs);
 
   protected readonly preferences = this.data.preferences;
   protected readonly height: EditedNumber = {
@@ -46,8 +44,6 @@ export class SettingsPage {
 
   protected async update(change: Partial<Preferences>): Promise<void> {
     this.heightError.set(null);
-    await this.data
-      .updatePreferences(change)
-      .catch((error: unknown) => this.dialogs.toastFailure('Not changed.', error));
+    await this.data.updatePreferences(change);
   }
 }

@@ -19,7 +19,6 @@ import { CHANNELS, ScaleTracker, shareOf, type Channel } from '../../plot/scales
 import { Waveforms } from '../../plot/waveforms';
 import { MODES } from '../../sim/settings/modes';
 import { SWEEPS_S } from '../../storage/records';
-import { Dialogs } from '../services/dialogs';
 import { UserData } from '../services/user-data';
 import type { LiveSimulation } from '../session/live-simulation';
 import { keepAwakeWhile } from './keep-awake';
@@ -51,7 +50,6 @@ export class PlotView {
   readonly showsLoops = input.required<boolean>();
 
   private readonly data = inject(UserData);
-  private readonly dialogs = inject(Dialogs);
   private readonly canvasHost = viewChild.required<ElementRef<HTMLElement>>('canvases');
   private readonly areas = viewChildren<ElementRef<HTMLElement>>('area');
   private readonly size = signal('');
@@ -111,9 +109,7 @@ export class PlotView {
 
   protected async nextSweep(): Promise<void> {
     const sweepS = SWEEPS_S[(SWEEPS_S.indexOf(this.sweepS()) + 1) % SWEEPS_S.length];
-    await this.data
-      .updatePreferences({ sweepS })
-      .catch((error: unknown) => this.dialogs.toastFailure('Not changed.', error));
+    await this.data.updatePreferences({ sweepS });
   }
 
   private axisOf(channel: Channel): Axis {
