@@ -154,6 +154,42 @@ test("readings dim after a change, take their alarm's colour, and give Vte per k
   await expect(app.readingBox('PIP')).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
 });
 
+test('the traces fill the plot and follow the model, also after a stall and a pause', async ({ app, page }) => {
+  /** How far the ink runs past each edge of the plot, a few frames after the page was kept busy. */
+  const inkBeyondPlot = (stallMs) =>
+    page.evaluate(async (stallMs) => {
+      for (const start = performance.now(); performance.now() < start + stallMs;);
+      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+      const plot = document.querySelector('.canvases').getBoundingClientRect();
+      let [left, right] = [Infinity, -Infinity];
+      for (const canvas of document.querySelectorAll('canvas')) {
+        const origin = canvas.getBoundingClientRect().left;
+        const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+        for (let pixel = 0; pixel < data.length / 4; pixel++) {
+          const x = origin + (pixel % canvas.width) / devicePixelRatio;
+          if (data[4 * pixel + 3] > 60) [left, right] = [Math.min(left, x), Math.max(right, x)];
+        }
+      }
+      return { leftS: (3 * (plot.left - left)) / plot.width, rightS: (3 * (right - plot.right)) / plot.width };
+    }, stallMs);
+  const expectInStep = async (stallMs = 0) => {
+    const { leftS, rightS } = await inkBeyondPlot(stallMs);
+    expect(leftS).toBeGreaterThan(-0.01);
+    // The right edge runs at most 0.2 s behind the model.
+    expect(Math.abs(rightS - 0.1)).toBeLessThan(0.15);
+  };
+  await app.run(5);
+  await app.thaw();
+  await app.tap(/12 s sweep/);
+  await expect(app.button(/3 s sweep/)).toBeVisible();
+  for (let look = 0; look < 8; look++) await expectInStep();
+  await expectInStep(700);
+  await app.tap('Pause');
+  await expectInStep(700);
+  await app.tap('Resume');
+  await expectInStep();
+});
+
 test('efforts are marked, filled or hollow, and the legend shows only with its marks', async ({ app, page }) => {
   // Only marks are drawn in white.
   const countMarks = () =>

@@ -2,7 +2,7 @@ import { TRIGGERED_BREATH, type SampleRing } from '../sim/engine/sample-ring';
 import { addCanvas, COLOURS, type Layout, type Plot } from './plot';
 import { CHANNELS, shareOf } from './scales';
 
-const TILE_WIDTH_PX = 40;
+const TILE_WIDTH_PX = 128;
 const MARK_SIZE_PX = 5;
 const LEVEL_WITHIN_PX = 0.5;
 const MARK_COLOUR = '#ffffff';
@@ -10,9 +10,13 @@ const MARK_COLOUR = '#ffffff';
 const LAG_S = 0.2;
 /** More is drawn when less than this is left beyond the edge: two frames' worth. */
 const REFILL_BELOW_S = 0.035;
+/** A slide outlasts several refills, since starting one costs as much as drawing. It ends soon if frames stop. */
+const SLIDE_S = 1;
+/** The model loses time in a stall, and the slide does not. */
+const IN_STEP_WITHIN_S = 0.02;
 
 /**
- * Three scrolling traces. Each sample is drawn once, onto one of a row of narrow canvases, and the row is
+ * Three scrolling traces. Each sample is drawn once, onto one of a row of canvases, and the row is
  * moved by an animated transform. A tile that leaves on the left is wiped and comes back on the right.
  */
 export class Waveforms implements Plot {
@@ -27,6 +31,10 @@ export class Waveforms implements Plot {
 
   /** Columns count tile widths from time zero. */
   private newestColumn = -Infinity;
+  /** Tiles are placed from here, so that offsets stay small however long the session runs. */
+  private originColumn = 0;
+  private slideFromS = -Infinity;
+  private slideToS = -Infinity;
   private drawnSample = -1;
   private drawnS = -Infinity;
   private drawnMissS = -Infinity;
@@ -40,23 +48,31 @@ export class Waveforms implements Plot {
     this.tileWidth = Math.round(TILE_WIDTH_PX * pixelRatio);
     this.pixelsPerS = width / sweepS;
     this.row.style.willChange = 'transform';
-    const tileCount = Math.ceil((width + 2 * LAG_S * this.pixelsPerS) / this.tileWidth) + 2;
-    this.tiles = Array.from({ length: tileCount });
+    const inkWidth = width + (LAG_S + IN_STEP_WITHIN_S) * this.pixelsPerS + MARK_SIZE_PX * pixelRatio;
+    this.tiles = Array.from({ length: Math.ceil(inkWidth / this.tileWidth) + 1 });
     host.replaceChildren(this.row);
   }
 
   draw(timeS: number, isMoving: boolean): void {
     const edgeS = timeS - LAG_S;
-    if (isMoving && edgeS < this.drawnS - REFILL_BELOW_S) return;
-    this.drawNewSamples();
-    this.scroll(edgeS, isMoving ? Math.max(edgeS, this.drawnS) : edgeS);
+    if (!isMoving || edgeS >= this.drawnS - REFILL_BELOW_S) this.drawNewSamples();
+    const shownEdgeS = this.slideFromS + Number(this.scrolling.currentTime) / 1000;
+    const isInStep = Math.abs(shownEdgeS - edgeS) < IN_STEP_WITHIN_S;
+    if (!isMoving) this.scroll(edgeS, edgeS);
+    else if (!isInStep || this.slideToS < this.drawnS) this.scroll(edgeS, edgeS + SLIDE_S);
   }
 
-  /** The compositor moves the row on every frame, with no work for the main thread, and stops where the ink does. */
+  /** The compositor moves the row on every frame, with no work for the main thread. */
   private scroll(fromS: number, toS: number): void {
     const { width, pixelRatio } = this.layout;
+    [this.slideFromS, this.slideToS] = [fromS, toS];
+    this.originColumn = this.newestColumn;
+    for (let column = this.newestColumn - this.tiles.length + 1; column <= this.newestColumn; column++) {
+      const tile = this.tiles[this.slotOf(column)];
+      if (tile) this.place(tile, column);
+    }
     const [from, to] = [fromS, toS].map((edgeS) =>
-      Math.round(width + this.newestColumn * this.tileWidth - edgeS * this.pixelsPerS),
+      Math.round(width + this.originColumn * this.tileWidth - edgeS * this.pixelsPerS),
     );
     const transform = [from, to].map((offset) => `translateX(${offset / pixelRatio}px)`);
     this.row.style.transform = transform[1];
@@ -94,14 +110,12 @@ export class Waveforms implements Plot {
     this.drawnS = lastS;
   }
 
-  /** Tiles are placed from the newest column, so that offsets stay small however long the session runs. */
   private bringTilesTo(newestColumn: number): void {
-    const firstNewColumn = this.newestColumn + 1;
+    const firstNewColumn = Math.max(this.newestColumn, newestColumn - this.tiles.length) + 1;
     this.newestColumn = newestColumn;
-    for (let column = newestColumn - this.tiles.length + 1; column <= newestColumn; column++) {
+    for (let column = firstNewColumn; column <= newestColumn; column++) {
       const tile = this.tiles[this.slotOf(column)];
-      if (column >= firstNewColumn) tile?.clearRect(0, 0, this.tileWidth, this.layout.height);
-      if (tile) this.place(tile, column);
+      if (tile) this.place(tile, column).clearRect(0, 0, this.tileWidth, this.layout.height);
     }
   }
 
@@ -117,7 +131,7 @@ export class Waveforms implements Plot {
   }
 
   private place(tile: CanvasRenderingContext2D, column: number): CanvasRenderingContext2D {
-    const offsetPx = ((column - this.newestColumn) * this.tileWidth) / this.layout.pixelRatio;
+    const offsetPx = ((column - this.originColumn) * this.tileWidth) / this.layout.pixelRatio;
     tile.canvas.style.transform = `translateX(${offsetPx}px)`;
     return tile;
   }
