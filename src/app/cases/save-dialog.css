@@ -32,6 +32,13 @@
   }
 }
 
+/* An ion-content would add about 5 ms to the slowest tap in the bench. */
+.body {
+  flex: 1;
+  overflow-y: auto;
+  color: var(--ink);
+}
+
 form {
   display: grid;
   gap: 18px;

@@ -21,7 +21,7 @@
     <button type="button" class="pill filled" [attr.aria-disabled]="isSaving()" (click)="submit(false)">Save</button>
   }
 </div>
-<ion-content>
+<div class="body">
   <form class="column" [formGroup]="form" (ngSubmit)="submit(isNewByDefault)">
     @if (failure(); as message) {
       <app-inline-error [message]="message" />
@@ -63,4 +63,4 @@
       }
     </div>
   </form>
-</ion-content>
+</div>

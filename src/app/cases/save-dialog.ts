@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, Injectable, input, signal, type OnInit } from '@angular/core';
 import { FormControl, FormGroup, ReactiveFormsModule } from '@angular/forms';
-import { IonContent } from '@ionic/angular/ion-content';
 import { IonModalToken } from '@ionic/angular/ion-modal-token';
 import { ModalController } from '@ionic/angular/modal-controller';
 import {
@@ -30,7 +29,7 @@ export interface SaveRequest {
 /** Asks for a name and notes, and stays open with them until they are stored. */
 @Component({
   selector: 'app-save-dialog',
-  imports: [InlineError, IonContent, ReactiveFormsModule],
+  imports: [InlineError, ReactiveFormsModule],
   templateUrl: './save-dialog.html',
   styleUrl: './save-dialog.css',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -53,7 +52,7 @@ export class SaveDialog implements OnInit {
 
   ngOnInit(): void {
     const { name, notes } = this.request().text;
-    this.form.reset({ name, notes });
+    this.form.setValue({ name, notes });
     this.host.canDismiss = (_, role): Promise<boolean> => this.mayClose(role);
   }
 

@@ -1,19 +1,52 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  effect,
+  ElementRef,
+  inject,
+  input,
+  ViewEncapsulation,
+} from '@angular/core';
 
-/** What Ionicons' outline drawings expect from the element that shows them. */
-const OUTLINE_STYLE =
-  '<style>.ionicon-fill-none{fill:none;stroke:black}.ionicon-stroke-width{stroke-width:32px}</style>';
-
-/** An Ionicon in the text's colour. As a CSS mask it needs none of the component runtime that ion-icon brings. */
+/**
+ * An Ionicon in the text's colour. ion-icon would bring a component runtime, and as an image each drawing would
+ * load a document of its own.
+ */
 @Component({
   selector: 'app-icon',
   template: '',
-  styles: ':host { display: block; flex: none; width: 1em; height: 1em; background: currentColor; }',
-  host: { '[style.-webkit-mask-image]': 'mask()' },
+  styles: `
+    app-icon {
+      display: block;
+      flex: none;
+      width: 1em;
+      height: 1em;
+    }
+    .ionicon {
+      display: block;
+      fill: currentColor;
+      pointer-events: none;
+    }
+    .ionicon-fill-none {
+      fill: none;
+      stroke: currentColor;
+    }
+    .ionicon-stroke-width {
+      stroke-width: 32px;
+    }
+  `,
+  host: { 'aria-hidden': 'true' },
+  encapsulation: ViewEncapsulation.None,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class Icon {
+  /** A constant from `ionicons/icons`, and never a user's text: it becomes markup. */
   readonly icon = input.required<string>();
 
-  protected readonly mask = computed(() => `url("${this.icon().replace('</svg>', `${OUTLINE_STYLE}</svg>`)}")`);
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    effect(() => {
+      host.innerHTML = this.icon().slice(this.icon().indexOf('<svg'));
+    });
+  }
 }

@@ -91,6 +91,11 @@ app-slider {
   gap: 4px;
 }
 
+/* Both are built beforehand, so that typing starts and ends at once. */
+.inputs > [hidden] {
+  display: none;
+}
+
 .pill {
   flex: 1;
   min-width: 44px;

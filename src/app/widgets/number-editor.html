@@ -41,18 +41,16 @@
       +
     </button>
   </div>
-  @if (isTyping) {
-    <div class="verdict">
-      <button type="button" class="pill" (click)="cancel()">Cancel</button>
-      <button type="button" class="pill filled" (click)="set()">Set</button>
-    </div>
-  } @else {
-    <app-slider
-      [quantity]="field"
-      [value]="value()"
-      [attr.aria-label]="field.label + ' slider'"
-      [attr.aria-valuetext]="spoken()"
-      (moved)="propose($event)"
-    />
-  }
+  <div class="verdict" [hidden]="!isTyping">
+    <button type="button" class="pill" (click)="cancel()">Cancel</button>
+    <button type="button" class="pill filled" (click)="set()">Set</button>
+  </div>
+  <app-slider
+    [hidden]="isTyping"
+    [quantity]="field"
+    [value]="value()"
+    [attr.aria-label]="field.label + ' slider'"
+    [attr.aria-valuetext]="spoken()"
+    (moved)="propose($event)"
+  />
 </div>
