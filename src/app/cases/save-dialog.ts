@@ -109,6 +109,8 @@ export class SaveDialogOpener {
     modal.addEventListener('ionModalDidPresent', () => {
       if (!modal.querySelector(':focus')) modal.querySelector('input')?.focus();
     });
+    // Presenting builds the form, which is slow enough to hold up the frame that shows the tap.
+    await new Promise((resolve) => setTimeout(resolve));
     return modal;
   }
 }

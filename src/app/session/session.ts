@@ -62,7 +62,10 @@ export class Session {
     this.live = new LiveSimulation(settings, {
       eventLogged: (event): void => {
         this.events.push(event);
-        this.writeLog();
+        // The tap that caused it is painted first.
+        setTimeout(() => {
+          this.writeLog();
+        });
       },
       timePassed: (): void => {
         if (this.live.timeS >= this.loggedS + LOG_EVERY_S) this.writeLog();

@@ -80,7 +80,7 @@ small {
   color: #fff;
 }
 
-.dimmed,
+.dimmed b,
 .dimmed .per-kg {
   color: var(--dimmed);
 }
@@ -101,9 +101,6 @@ small {
 .medium {
   --dimmed: #5e5010;
   background: var(--alarm-medium);
-}
-
-.medium:not(.dimmed) {
   color: var(--on-yellow);
 }
 
@@ -112,8 +109,7 @@ small {
 }
 
 /* On an alarm's colour there is little contrast to give up, so an old value also loses its weight. */
-.dimmed b,
-.large .dimmed b {
+dl .dimmed:is(.high, .medium, .advisory) b {
   font-weight: 400;
 }
 

@@ -31,9 +31,7 @@ const LABEL_COLOURS: Partial<Record<string, string>> = {
             </dt>
             <dd>
               <b>{{ cell.value }}</b><small>{{ cell.unit }}</small>
-              @if (cell.isDimmed) {
-                <span class="unseen">, not current</span>
-              }
+              <span class="unseen">{{ cell.isDimmed ? ', not current' : '' }}</span>
             </dd>
           </div>
         }
