@@ -141,6 +141,29 @@ test.describe('on the Simulator', () => {
     await expect(app.button('Mode PC-CMV')).toBeVisible();
   });
 
+  test('what is typed replaces the greyed value, also once a draft has been erased', async ({ app, page }) => {
+    const field = app.field(VT);
+    await expect(app.button('Erase')).toHaveCount(0);
+    await app.tap(field);
+    await app.tap('7');
+    await expect(field).toHaveValue('7');
+    await app.tap('Erase');
+    await expect(field).toHaveValue('500');
+    await page.keyboard.type('6');
+    await expect(field).toHaveValue('6');
+    await page.keyboard.press('Backspace');
+    await page.keyboard.press('Backspace');
+    await page.keyboard.type('35');
+    await app.tap('0');
+    await app.tap('Set');
+    await app.expectSet(VT, '350');
+    await app.tap(field);
+    await page.keyboard.press('Backspace');
+    await app.tap('Set');
+    await app.expectSet(VT, '350');
+    await expect(field).toHaveValue('350');
+  });
+
   test('paste and hardware keys work, in the forms that people type', async ({ app, page }) => {
     for (const [name, pasted, shown] of [
       [VT, ' 450 mL ', '450'],

@@ -68,8 +68,9 @@ input {
   color: var(--ink);
 }
 
-input::placeholder {
-  color: var(--outline);
+:host(.typing) .replaceable {
+  color: var(--muted);
+  caret-color: transparent;
 }
 
 .value span {
@@ -91,8 +92,13 @@ app-slider {
   gap: 4px;
 }
 
-/* Both are built beforehand, so that typing starts and ends at once. */
-.inputs > [hidden] {
+/* Laid out beforehand, like the keypad. */
+:host(:not(.typing)) .verdict {
+  position: absolute;
+  visibility: hidden;
+}
+
+:host(.typing) app-slider {
   display: none;
 }
 

@@ -23,9 +23,10 @@
         autocomplete="off"
         [id]="id"
         [formControl]="text"
-        [placeholder]="valueText()"
+        [class.replaceable]="isDraftEmpty()"
         [attr.aria-describedby]="id + '-unit'"
         (click)="startTyping()"
+        (beforeinput)="selectIfReplaceable(input)"
         (input)="draft.set(input.value)"
         (keydown.enter)="set(); input.select()"
         (keydown.escape)="cancel(); input.select()"
@@ -41,12 +42,11 @@
       +
     </button>
   </div>
-  <div class="verdict" [hidden]="!isTyping">
+  <div class="verdict">
     <button type="button" class="pill" (click)="cancel()">Cancel</button>
     <button type="button" class="pill filled" (click)="set()">Set</button>
   </div>
   <app-slider
-    [hidden]="isTyping"
     [quantity]="field"
     [value]="value()"
     [attr.aria-label]="field.label + ' slider'"

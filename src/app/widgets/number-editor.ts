@@ -48,6 +48,9 @@ export class NumberEditor {
     computation: () => null,
   });
 
+  /** Then the set value stays in the field, greyed, until something typed replaces it. */
+  protected readonly isDraftEmpty = computed(() => this.draft() === '');
+
   protected readonly quantity = computed(() => this.number().quantity);
   protected readonly value = computed(() => this.number().read());
   protected readonly valueText = computed(() => this.format(this.value()));
@@ -74,10 +77,13 @@ export class NumberEditor {
     });
   }
 
-  /** The field empties instead of selecting its text, since WebKit undoes a selection made on a tap. */
   protected startTyping(): void {
     this.draft.update((draft) => draft ?? '');
-    this.showText();
+  }
+
+  /** Only as a key or a paste arrives, since WebKit undoes a selection made on a tap. */
+  protected selectIfReplaceable(field: HTMLInputElement): void {
+    if (this.isDraftEmpty()) field.select();
   }
 
   protected type(key: string): void {
@@ -115,7 +121,7 @@ export class NumberEditor {
   }
 
   private showText(): void {
-    const text = this.draft() ?? this.valueText();
+    const text = (this.isDraftEmpty() ? null : this.draft()) ?? this.valueText();
     // Writing what is already there would move the caret.
     if (text !== this.text.value) this.text.setValue(text);
   }
