@@ -148,7 +148,7 @@ test.describe('on the Simulator', () => {
     await app.tap('7');
     await expect(field).toHaveValue('7');
     await app.tap('Erase');
-    await expect(field).toHaveValue('500');
+    await expect(field).toHaveValue('');
     await page.keyboard.type('6');
     await expect(field).toHaveValue('6');
     await page.keyboard.press('Backspace');

@@ -68,9 +68,8 @@ input {
   color: var(--ink);
 }
 
-:host(.typing) .replaceable {
-  color: var(--muted);
-  caret-color: transparent;
+input::placeholder {
+  color: var(--outline);
 }
 
 .value span {

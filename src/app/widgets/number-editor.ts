@@ -48,9 +48,6 @@ export class NumberEditor {
     computation: () => null,
   });
 
-  /** Then the set value stays in the field, greyed, until something typed replaces it. */
-  protected readonly isDraftEmpty = computed(() => this.draft() === '');
-
   protected readonly quantity = computed(() => this.number().quantity);
   protected readonly value = computed(() => this.number().read());
   protected readonly valueText = computed(() => this.format(this.value()));
@@ -77,13 +74,10 @@ export class NumberEditor {
     });
   }
 
+  /** The field empties instead of selecting its text, since WebKit ignores one made on a tap or in `beforeinput`. */
   protected startTyping(): void {
     this.draft.update((draft) => draft ?? '');
-  }
-
-  /** Only as a key or a paste arrives, since WebKit undoes a selection made on a tap. */
-  protected selectIfReplaceable(field: HTMLInputElement): void {
-    if (this.isDraftEmpty()) field.select();
+    this.showText();
   }
 
   protected type(key: string): void {
@@ -121,7 +115,7 @@ export class NumberEditor {
   }
 
   private showText(): void {
-    const text = (this.isDraftEmpty() ? null : this.draft()) ?? this.valueText();
+    const text = this.draft() ?? this.valueText();
     // Writing what is already there would move the caret.
     if (text !== this.text.value) this.text.setValue(text);
   }
