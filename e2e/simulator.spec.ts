@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { readInk } from './support/ink';
 
 test.beforeEach(async ({ app, page }) => {
   await page.addInitScript(() => {
@@ -32,28 +33,15 @@ async function strokesInOneBreath(app) {
 }
 
 /** The highest value that the canvases show in one graph, read against that graph's own axis. */
-function highestDrawn(page, graph) {
-  return page
-    .locator('app-plot-view .area')
-    .nth(graph)
-    .evaluate((area) => {
-      const box = area.getBoundingClientRect();
-      const ticks = [...area.querySelectorAll('.rule:not(.upright)')].map((tick) =>
-        Number(tick.textContent.replace('−', '-')),
-      );
-      let top = Infinity;
-      for (const canvas of document.querySelectorAll('canvas')) {
-        const origin = canvas.getBoundingClientRect();
-        const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
-        for (let pixel = 0; pixel < data.length / 4; pixel++) {
-          const x = origin.left + (pixel % canvas.width) / devicePixelRatio;
-          const y = origin.top + Math.floor(pixel / canvas.width) / devicePixelRatio;
-          if (data[4 * pixel + 3] > 60 && x >= box.left && x <= box.right && y > box.top - 3) top = Math.min(top, y);
-        }
-      }
-      // The top of the line lies a pixel above its middle.
-      return ticks[0] + ((box.bottom - top - 1) / box.height) * (ticks.at(-1) - ticks[0]);
-    });
+async function highestDrawn(page, graph) {
+  const area = page.locator('app-plot-view .area').nth(graph);
+  const box = await area.boundingBox();
+  const labels = await area.locator('.rule:not(.upright)').allTextContents();
+  const ticks = labels.map((label) => Number(label.replace('−', '-')));
+  const ink = await readInk(page, { belowY: box.y - 3 });
+  const top = Math.min(...ink.filter(({ x }) => x >= box.x && x <= box.x + box.width).map(({ y }) => y));
+  // The top of the line lies a pixel above its middle.
+  return ticks[0] + ((box.y + box.height - top - 1) / box.height) * (ticks.at(-1) - ticks[0]);
 }
 
 test('the traces and loops agree with their axes, also after rotation', async ({ app, page }) => {
@@ -156,22 +144,12 @@ test("readings dim after a change, take their alarm's colour, and give Vte per k
 
 test('the traces fill the plot and follow the model, also after a stall and a pause', async ({ app, page }) => {
   /** How far the ink runs past each edge of the plot, a few frames after the page was kept busy. */
-  const inkBeyondPlot = (stallMs) =>
-    page.evaluate(async (stallMs) => {
-      for (const start = performance.now(); performance.now() < start + stallMs;);
-      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
-      const plot = document.querySelector('.canvases').getBoundingClientRect();
-      let [left, right] = [Infinity, -Infinity];
-      for (const canvas of document.querySelectorAll('canvas')) {
-        const origin = canvas.getBoundingClientRect().left;
-        const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
-        for (let pixel = 0; pixel < data.length / 4; pixel++) {
-          const x = origin + (pixel % canvas.width) / devicePixelRatio;
-          if (data[4 * pixel + 3] > 60) [left, right] = [Math.min(left, x), Math.max(right, x)];
-        }
-      }
-      return { leftS: (3 * (plot.left - left)) / plot.width, rightS: (3 * (right - plot.right)) / plot.width };
-    }, stallMs);
+  const inkBeyondPlot = async (stallMs) => {
+    const plot = await page.locator('.canvases').boundingBox();
+    const xs = (await readInk(page, { stallMs })).map(({ x }) => x);
+    const secondsOf = (px) => (3 * px) / plot.width;
+    return { leftS: secondsOf(plot.x - Math.min(...xs)), rightS: secondsOf(Math.max(...xs) - plot.x - plot.width) };
+  };
   const expectInStep = async (stallMs = 0) => {
     const { leftS, rightS } = await inkBeyondPlot(stallMs);
     expect(leftS).toBeGreaterThan(-0.01);
@@ -191,21 +169,13 @@ test('the traces fill the plot and follow the model, also after a stall and a pa
 });
 
 test('efforts are marked, filled or hollow, and the legend shows only with its marks', async ({ app, page }) => {
-  // Only marks are drawn in white.
-  const countMarks = () =>
-    page.evaluate(() => {
-      const marks = [];
-      for (const canvas of document.querySelectorAll('canvas')) {
-        const { left } = canvas.getBoundingClientRect();
-        const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
-        for (let at = 0; at < data.length; at += 4) {
-          const x = left + ((at / 4) % canvas.width);
-          if (data[at + 3] < 200 || Math.min(...data.slice(at, at + 3)) < 250 || x < 60 || x > 370) continue;
-          if (marks.every((other) => Math.abs(other - x) > 12)) marks.push(x);
-        }
-      }
-      return marks.length;
-    });
+  const countMarks = async () => {
+    const marks = [];
+    for (const { x } of await readInk(page, { isWhite: true })) {
+      if (x >= 60 && x <= 370 && marks.every((other) => Math.abs(other - x) > 12)) marks.push(x);
+    }
+    return marks.length;
+  };
   await expect(page.locator('.legend')).toHaveText('');
   await app.set('Ventilator', { Mode: 'PSV', 'Flow trigger': 10 });
   await app.set('Patient', { 'Effort amplitude': 1 });
