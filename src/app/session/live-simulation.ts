@@ -65,6 +65,10 @@ export class LiveSimulation {
     return this.simulation.timeS + this.loop.spareS;
   }
 
+  isShownBy(page: object): boolean {
+    return this.pagesOnScreen().includes(page);
+  }
+
   setOnScreen(page: object, isOnScreen: boolean): void {
     const others = this.pagesOnScreen().filter((other) => other !== page);
     this.pagesOnScreen.set(isOnScreen ? [...others, page] : others);

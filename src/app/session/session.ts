@@ -62,10 +62,7 @@ export class Session {
     this.live = new LiveSimulation(settings, {
       eventLogged: (event): void => {
         this.events.push(event);
-        // The tap that caused it is painted first.
-        setTimeout(() => {
-          this.writeLog();
-        });
+        this.writer.writeSoon();
       },
       timePassed: (): void => {
         if (this.live.timeS >= this.loggedS + LOG_EVERY_S) this.writeLog();

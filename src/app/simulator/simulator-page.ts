@@ -38,8 +38,6 @@ export class SimulatorPage {
   private readonly current = inject(CurrentSession);
   private readonly dialogs = inject(Dialogs);
   private readonly changeDetector = inject(ChangeDetectorRef);
-  /** Ionic keeps this page alive under the summary, and while it slides out. */
-  private isOnScreen = false;
 
   protected readonly navigation = inject(Navigation);
   protected readonly icons = { chevronBack, ellipsisVertical };
@@ -66,13 +64,11 @@ export class SimulatorPage {
   }
 
   ionViewWillEnter(): void {
-    this.isOnScreen = true;
     this.session.set(this.current.session());
     this.session()?.live.setOnScreen(this, true);
   }
 
   ionViewWillLeave(): void {
-    this.isOnScreen = false;
     this.session()?.live.setOnScreen(this, false);
     // Ionic has already detached this page, so nothing else would stop the tone and let the screen sleep.
     this.changeDetector.detectChanges();
@@ -88,11 +84,12 @@ export class SimulatorPage {
   }
 
   protected async save(session: Session): Promise<void> {
-    if (this.isOnScreen) await this.current.save(session);
+    // Ionic keeps this page alive, and in reach of a finger, while it slides out.
+    if (session.live.isShownBy(this)) await this.current.save(session);
   }
 
   protected async showMenu(session: Session): Promise<void> {
-    if (!this.isOnScreen) return;
+    if (!session.live.isShownBy(this)) return;
     const choice = await this.dialogs.menu(session.title(), [{ answer: 'summary', text: 'Session summary' }]);
     if (choice) this.navigation.openSummary(session.logId);
   }
