@@ -266,3 +266,26 @@ test("a tap on the sweep's label changes it, preferences survive a restart, and 
   await app.openSummary();
   await expect(app.cases.summaryRows().first()).toContainText('0.500 L → 0.450 L');
 });
+
+test('the overlays that are built ahead of Menu and Save are never shown, and do not stay', async ({ app, page }) => {
+  await app.thaw();
+  await page.addInitScript(() => {
+    window.overlays = { built: [], shown: [] };
+    for (const kind of ['ActionSheet', 'Modal'])
+      addEventListener(`ion${kind}WillPresent`, () => window.overlays.shown.push(kind));
+    new MutationObserver((changes) => {
+      const names = changes.flatMap(({ addedNodes }) => [...addedNodes].map(({ localName }) => localName));
+      window.overlays.built.push(...names.filter((name) => /^ion-(action-sheet|modal)$/.test(name)));
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await app.back();
+  await page.reload();
+  for (let opening = 0; opening < 2; opening++) {
+    await app.openNewCase();
+    await expect
+      .poll(() => page.evaluate(() => window.overlays))
+      .toEqual({ built: ['ion-action-sheet', 'ion-modal'], shown: [] });
+    await expect(page.locator('ion-action-sheet, ion-modal')).toHaveCount(0);
+    await app.back();
+  }
+});

@@ -32,7 +32,7 @@
   }
 }
 
-/* An ion-content would add about 5 ms to the slowest tap in the bench. */
+/* With an ion-content the dialog appears about 6 ms later at 4× throttle. */
 .body {
   flex: 1;
   overflow-y: auto;

@@ -36,7 +36,7 @@ dd {
   font-variant-numeric: tabular-nums;
 }
 
-b {
+.figure {
   font-weight: 600;
 }
 
@@ -52,7 +52,7 @@ b {
   font-size: max(1.25em, min(6.6cqw, 3.6vh));
 }
 
-.large b {
+.large .figure {
   font-weight: 700;
 }
 
@@ -80,7 +80,7 @@ small {
   color: #fff;
 }
 
-.dimmed b,
+.dimmed .figure,
 .dimmed .per-kg {
   color: var(--dimmed);
 }
@@ -109,7 +109,7 @@ small {
 }
 
 /* On an alarm's colour there is little contrast to give up, so an old value also loses its weight. */
-dl .dimmed:is(.high, .medium, .advisory) b {
+dl .dimmed:is(.high, .medium, .advisory) .figure {
   font-weight: 400;
 }
 

@@ -30,7 +30,7 @@ const LABEL_COLOURS: Partial<Record<string, string>> = {
               }
             </dt>
             <dd>
-              <b>{{ cell.value }}</b><small>{{ cell.unit }}</small>
+              <b class="figure">{{ cell.value }}</b><small>{{ cell.unit }}</small>
               <span class="unseen">{{ cell.isDimmed ? ', not current' : '' }}</span>
             </dd>
           </div>

@@ -23,6 +23,7 @@ import { ControlPanels } from './control-panels';
 import { ControlSheet, type SheetStop } from './control-sheet';
 import { HoldBar } from './hold-bar';
 import { MonitorStrip } from './monitor-strip';
+import { OverlayWarmUp } from './overlay-warm-up';
 import { PlotView } from './plot-view';
 import { StatusLine } from './status-line';
 
@@ -37,6 +38,7 @@ import { StatusLine } from './status-line';
 export class SimulatorPage {
   private readonly current = inject(CurrentSession);
   private readonly dialogs = inject(Dialogs);
+  private readonly warmUp = inject(OverlayWarmUp);
   private readonly changeDetector = inject(ChangeDetectorRef);
 
   protected readonly navigation = inject(Navigation);
@@ -66,6 +68,10 @@ export class SimulatorPage {
   ionViewWillEnter(): void {
     this.session.set(this.current.session());
     this.session()?.live.setOnScreen(this, true);
+  }
+
+  ionViewDidEnter(): void {
+    void this.warmUp.runOnce();
   }
 
   ionViewWillLeave(): void {

@@ -1,12 +1,4 @@
-import {
-  afterRenderEffect,
-  ChangeDetectionStrategy,
-  Component,
-  ElementRef,
-  inject,
-  input,
-  output,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, output } from '@angular/core';
 import { backspaceOutline } from 'ionicons/icons';
 import { Icon } from './icon';
 
@@ -30,12 +22,6 @@ import { Icon } from './icon';
       gap: 4px;
       scroll-margin: 16px;
     }
-    /* Built and laid out beforehand, so that it opens at once. */
-    :host(.closed) {
-      position: absolute;
-      inset: auto 0 0;
-      visibility: hidden;
-    }
     button {
       display: grid;
       place-items: center;
@@ -53,23 +39,14 @@ import { Icon } from './icon';
   host: {
     role: 'group',
     'aria-label': 'Keypad',
-    '[class.closed]': '!isOpen()',
     '(mousedown)': '$event.preventDefault()',
   },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class Keypad {
-  readonly isOpen = input.required<boolean>();
   readonly typed = output<string>();
   readonly erased = output();
 
   protected readonly digits = Array.from('1234567890');
   protected readonly eraseIcon = backspaceOutline;
-
-  constructor() {
-    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-    afterRenderEffect(() => {
-      if (this.isOpen()) host.scrollIntoView({ block: 'nearest' });
-    });
-  }
 }

@@ -4,10 +4,17 @@
   flex-direction: column;
 }
 
-app-keypad {
+.keys {
   /* A host that grows downwards puts it last, so that the number stays where it was tapped. */
   order: var(--keypad-order, 0);
   margin-top: var(--keypad-gap, 0);
+}
+
+/* Built and laid out beforehand, so that it opens at once. */
+:host(:not(.typing)) .keys {
+  position: absolute;
+  inset: auto 0 0;
+  visibility: hidden;
 }
 
 .inputs {
@@ -41,7 +48,7 @@ app-keypad {
   grid-area: 1 / 1;
 }
 
-input {
+.entry {
   width: 5.8ch;
   min-height: 44px;
   padding: 0.1em 0 0.7em;
@@ -58,17 +65,17 @@ input {
   outline-offset: -2px;
 }
 
-.bare input {
+.bare .entry {
   padding: 0.4em 0;
 }
 
 /* A draft must never pass for a set value. */
-:host(.typing) input {
+:host(.typing) .entry {
   outline: 2px dashed var(--ink);
   color: var(--ink);
 }
 
-input::placeholder {
+.entry::placeholder {
   color: var(--outline);
 }
 
@@ -80,7 +87,7 @@ input::placeholder {
   pointer-events: none;
 }
 
-app-slider {
+.slider {
   flex: 1 1 96px;
   outline-offset: -2px;
 }
@@ -97,7 +104,7 @@ app-slider {
   visibility: hidden;
 }
 
-:host(.typing) app-slider {
+:host(.typing) .slider {
   display: none;
 }
 

@@ -1,16 +1,15 @@
 @let field = quantity();
-@let isTyping = draft() !== null;
-<app-keypad [isOpen]="isTyping" (typed)="type($event)" (erased)="erase()" />
+<app-keypad class="keys" (typed)="type($event)" (erased)="erase()" />
 <div class="caption">
   <label [for]="id">{{ field.label }}</label>
-  <span>{{ isTyping ? range() + ', now ' + valueText() : hint() }}</span>
+  <span>{{ isTyping() ? range() + ', now ' + valueText() : hint() }}</span>
 </div>
 <div class="inputs">
   <div class="stepper">
     <button
       type="button"
       [attr.aria-label]="'Decrease ' + field.label"
-      [attr.aria-disabled]="!isTyping && value() <= field.min"
+      [attr.aria-disabled]="!isTyping() && value() <= field.min"
       (appRepeatOnHold)="step(-1)"
     >
       −
@@ -18,6 +17,7 @@
     <div class="value" [class.bare]="!unit()">
       <input
         #input
+        class="entry"
         type="text"
         inputmode="none"
         autocomplete="off"
@@ -35,7 +35,7 @@
     <button
       type="button"
       [attr.aria-label]="'Increase ' + field.label"
-      [attr.aria-disabled]="!isTyping && value() >= field.max"
+      [attr.aria-disabled]="!isTyping() && value() >= field.max"
       (appRepeatOnHold)="step(1)"
     >
       +
@@ -46,6 +46,7 @@
     <button type="button" class="pill filled" (click)="set()">Set</button>
   </div>
   <app-slider
+    class="slider"
     [quantity]="field"
     [value]="value()"
     [attr.aria-label]="field.label + ' slider'"

@@ -1,4 +1,15 @@
-import { ChangeDetectionStrategy, Component, computed, effect, input, linkedSignal, output } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  input,
+  linkedSignal,
+  output,
+  viewChild,
+} from '@angular/core';
 import { FormControl, ReactiveFormsModule } from '@angular/forms';
 import {
   formatNumber,
@@ -30,7 +41,7 @@ let nextId = 0;
   imports: [Keypad, ReactiveFormsModule, RepeatOnHold, Slider],
   templateUrl: './number-editor.html',
   styleUrl: './number-editor.css',
-  host: { '[class.typing]': 'draft() !== null' },
+  host: { '[class.typing]': 'isTyping()' },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class NumberEditor {
@@ -41,6 +52,8 @@ export class NumberEditor {
   /** What was typed was no number in range. Carries the message that says so. */
   readonly mistyped = output<string>();
 
+  private readonly keypad = viewChild.required<Keypad, ElementRef<HTMLElement>>(Keypad, { read: ElementRef });
+
   protected readonly id = `number-${nextId++}`;
   protected readonly text = new FormControl('', { nonNullable: true });
   protected readonly draft = linkedSignal<EditedNumber, string | null>({
@@ -48,6 +61,7 @@ export class NumberEditor {
     computation: () => null,
   });
 
+  protected readonly isTyping = computed(() => this.draft() !== null);
   protected readonly quantity = computed(() => this.number().quantity);
   protected readonly value = computed(() => this.number().read());
   protected readonly valueText = computed(() => this.format(this.value()));
@@ -72,11 +86,15 @@ export class NumberEditor {
     effect(() => {
       this.showText();
     });
+    afterRenderEffect(() => {
+      if (this.isTyping()) this.keypad().nativeElement.scrollIntoView({ block: 'nearest' });
+    });
   }
 
   /** The field empties instead of selecting its text, since WebKit ignores one made on a tap or in `beforeinput`. */
   protected startTyping(): void {
     this.draft.update((draft) => draft ?? '');
+    // At once, since a key or a paste can come before the next frame.
     this.showText();
   }
 
