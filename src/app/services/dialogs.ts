@@ -82,7 +82,13 @@ export class Dialogs {
     this.isOpening = true;
     let dismissed: Promise<Outcome>;
     try {
+      const screen = this.router.lastSuccessfulNavigation();
       const overlay = await create();
+      if (screen !== this.router.lastSuccessfulNavigation()) {
+        // Its screen has gone while it was being built.
+        overlay.remove();
+        return {};
+      }
       overlay.classList.toggle('bedside', isInSimulator(this.router.url));
       dismissed = overlay.onDidDismiss().finally(() => (this.open = this.open.filter((other) => other !== overlay)));
       void this.lastToast?.dismiss();

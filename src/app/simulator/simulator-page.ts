@@ -90,13 +90,17 @@ export class SimulatorPage {
   }
 
   protected async save(session: Session): Promise<void> {
-    // Ionic keeps this page alive, and in reach of a finger, while it slides out.
-    if (session.live.isShownBy(this)) await this.current.save(session);
+    if (this.isShowing(session)) await this.current.save(session);
   }
 
   protected async showMenu(session: Session): Promise<void> {
-    if (!session.live.isShownBy(this)) return;
+    if (!this.isShowing(session)) return;
     const choice = await this.dialogs.menu(session.title(), [{ answer: 'summary', text: 'Session summary' }]);
     if (choice) this.navigation.openSummary(session.logId);
+  }
+
+  /** Ionic keeps this page alive as it leaves, and tells it so only some time after the session has ended. */
+  private isShowing(session: Session): boolean {
+    return session === this.current.session() && session.live.isShownBy(this);
   }
 }
