@@ -11,7 +11,7 @@ import type { UserStore } from '../../storage/user-store';
 import { LiveSimulation } from './live-simulation';
 import { LogWriter } from './log-writer';
 
-/** With nothing else to log, the time run is stored this often. */
+/** The time run is stored at least this often. */
 const LOG_EVERY_S = 5;
 
 /** One sitting at the Simulator: a live simulation, its log, and the case that it would be saved as. */

@@ -10,8 +10,8 @@
   margin-top: var(--keypad-gap, 0);
 }
 
-/* Built and laid out beforehand, so that it opens at once. */
-:host(:not(.typing)) .keys {
+/* Built and laid out beforehand, so that they open at once. */
+:host(:not(.typing)) :is(.keys, .verdict) {
   position: absolute;
   inset: auto 0 0;
   visibility: hidden;
@@ -96,12 +96,6 @@
   display: flex;
   flex: 1;
   gap: 4px;
-}
-
-/* Laid out beforehand, like the keypad. */
-:host(:not(.typing)) .verdict {
-  position: absolute;
-  visibility: hidden;
 }
 
 :host(.typing) .slider {
